@@ -1,0 +1,3 @@
+export interface MediaStorage {
+  readonly directory: string;
+}

@@ -1,0 +1,39 @@
+import { ApiError } from '@waypost/domain/errors';
+import { MAX_JSON_BODY_BYTES } from '@waypost/domain/limits';
+import { SERVER_TIME_HEADER } from '@waypost/domain/time';
+import compression from 'compression';
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { ServerContext } from '../context';
+import { createErrorHandler } from '../middleware/error-handler';
+import { routes } from '../routes';
+
+export function createApp(context: ServerContext, leadingMiddleware: RequestHandler[]): Express {
+  const app = express();
+  app.set('trust proxy', context.config.trustProxy);
+
+  for (const middleware of leadingMiddleware) app.use(middleware);
+  app.use((_request, response, next) => {
+    response.setHeader(SERVER_TIME_HEADER, context.clock.getNow().toISOString());
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+  app.use(helmet());
+  app.use(compression());
+  app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
+
+  for (const route of routes) {
+    app[route.method](route.path, async (request, response) => {
+      const result = await route.handleRequest(context, request, response);
+      if (route.responseContentType) return;
+      if (result === undefined) response.status(204).end();
+      else response.json(result);
+    });
+  }
+
+  app.use((request) => {
+    throw new ApiError('not_found', `No route matches ${request.method} ${request.path}`);
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

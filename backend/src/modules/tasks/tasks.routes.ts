@@ -1,0 +1,100 @@
+import { idParamsSchema } from '@waypost/domain/primitives';
+import {
+  commentRequestSchema,
+  createTaskRequestSchema,
+  editTaskRequestSchema,
+  statusRequestSchema,
+} from '@waypost/domain/task-requests';
+import {
+  employeeTasksResponseSchema,
+  taskActionResponseSchema,
+  taskDetailSchema,
+  taskResponseSchema,
+} from '@waypost/domain/task-responses';
+import { defineRoute, type Route } from '../../http/route';
+import { runIdempotently } from '../../middleware/idempotency';
+import { createTask, editTask, replaceTask } from './dispatch.service';
+import { addComment, changeTaskStatus } from './task-actions.service';
+import { getEmployeeTasks, getTaskDetail } from './task-detail.service';
+
+export const taskRoutes: Route[] = [
+  defineRoute({
+    method: 'get',
+    path: '/me/tasks',
+    summary: "Read the employee's current tasks with all that they need offline",
+    access: 'employee',
+    response: employeeTasksResponseSchema,
+    handle: getEmployeeTasks,
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/tasks',
+    summary: 'Create a task',
+    access: 'dispatcher',
+    body: createTaskRequestSchema,
+    response: taskResponseSchema,
+    handle: (context, { body }) =>
+      runIdempotently(context, body.clientId, async (transaction) => ({
+        task: await createTask(transaction, body),
+      })),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/tasks/:id',
+    summary: 'Read a task with its history',
+    access: 'member',
+    params: idParamsSchema,
+    response: taskDetailSchema,
+    handle: (context, { params }) => getTaskDetail(context, params.id),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/tasks/:id',
+    summary: 'Edit or assign a task',
+    access: 'dispatcher',
+    params: idParamsSchema,
+    body: editTaskRequestSchema,
+    response: taskResponseSchema,
+    handle: (context, { params, body }) =>
+      runIdempotently(context, body.clientId, async (transaction) => ({
+        task: await editTask(transaction, params.id, body),
+      })),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/tasks/:id/replacement',
+    summary: 'Cancel a task and create a linked replacement',
+    access: 'dispatcher',
+    params: idParamsSchema,
+    body: editTaskRequestSchema,
+    response: taskResponseSchema,
+    handle: (context, { params, body }) =>
+      runIdempotently(context, body.clientId, async (transaction) => ({
+        task: await replaceTask(transaction, params.id, body),
+      })),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/tasks/:id/status',
+    summary: 'Accept, decline, complete or cancel a task',
+    access: 'member',
+    params: idParamsSchema,
+    body: statusRequestSchema,
+    response: taskActionResponseSchema,
+    handle: (context, { params, body }) =>
+      runIdempotently(context, body.clientId, (transaction) =>
+        changeTaskStatus(transaction, params.id, body),
+      ),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/tasks/:id/comments',
+    summary: 'Add a comment, photos or a failed visit to a task',
+    access: 'member',
+    params: idParamsSchema,
+    body: commentRequestSchema,
+    response: taskActionResponseSchema,
+    handle: (context, { params, body }) =>
+      runIdempotently(context, body.clientId, (transaction) => addComment(transaction, params.id, body)),
+  }),
+];

@@ -1,0 +1,44 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { RequestHandler } from 'express';
+import type { ServerContext, ServerDependencies } from './context';
+import { createApp } from './http/app';
+import { jobs } from './jobs/jobs';
+import { createJobQueue, startJobWorkers } from './jobs/job-queue';
+import { startSocketServer } from './realtime/socket-server';
+
+export interface Server {
+  context: ServerContext;
+  /** Resolves with the bound port, which differs from `port` when that is 0. */
+  listen(port: number, host?: string): Promise<number>;
+  /** Waits for requests and jobs in progress. The pool stays open for its owner to end. */
+  close(): Promise<void>;
+}
+
+/** `leadingMiddleware` runs before every route. The database must be migrated. */
+export async function createServer(
+  dependencies: ServerDependencies,
+  leadingMiddleware: RequestHandler[] = [],
+): Promise<Server> {
+  const context: ServerContext = {
+    ...dependencies,
+    database: dependencies.pool,
+    jobQueue: createJobQueue(dependencies),
+  };
+  const httpServer = http.createServer(createApp(context, leadingMiddleware));
+  await startJobWorkers(context, jobs);
+  const socketServer = await startSocketServer(context, httpServer);
+
+  return {
+    context,
+    async listen(port, host) {
+      await once(httpServer.listen(port, host), 'listening');
+      return (httpServer.address() as AddressInfo).port;
+    },
+    async close() {
+      await Promise.all([once(httpServer.close(), 'close'), socketServer.close()]);
+      await context.jobQueue.stop();
+    },
+  };
+}
