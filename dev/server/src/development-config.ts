@@ -1,0 +1,11 @@
+import type { ServerConfig } from '@waypost/backend/config';
+
+export const DEVELOPMENT_CONFIG: ServerConfig = {
+  authSecret: 'development-only-auth-secret',
+  trustProxy: 0,
+  locationRetentionDays: 90,
+};
+
+export const API_PORT = Number(process.env.PORT ?? 3000);
+export const PHONE_METRO_PORT = 8081;
+export const PREVIEW_PORT = 8082;
