@@ -6,6 +6,7 @@ export const pushDataSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('task'), taskId: idSchema }),
   z.object({ type: z.literal('task_list') }),
   z.object({ type: z.literal('check_in_review'), taskId: idSchema }),
+  z.object({ type: z.literal('shift') }),
   z.object({ type: z.literal('thread'), threadId: idSchema }),
 ]);
 export type PushData = z.infer<typeof pushDataSchema>;

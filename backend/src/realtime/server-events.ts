@@ -1,3 +1,4 @@
+import type { ReadReceipt } from '@waypost/domain/chat';
 import type { Database } from '../database/database';
 
 export const SERVER_EVENT_CHANNEL = 'waypost_events';
@@ -7,6 +8,10 @@ export const MAX_IDS_PER_EVENT = 100;
 
 export type ServerEvent =
   | { type: 'tasks_changed'; companyId: string; taskIds: string[]; employeeIds: string[] }
+  | { type: 'message_sent'; companyId: string; messageId: string }
+  | { type: 'thread_read'; companyId: string; receipt: ReadReceipt }
+  // userIds is null when more than MAX_IDS_PER_EVENT employees moved.
+  | { type: 'positions_changed'; companyId: string; userIds: string[] | null }
   | { type: 'user_changed'; companyId: string; userId: string }
   | { type: 'company_changed'; companyId: string }
   | { type: 'session_ended'; companyId: string; sessionId: string };

@@ -2,23 +2,30 @@ import { groupItems, splitIntoChunks } from '@waypost/domain/collections';
 import type { UserContext } from '../../context';
 import { MAX_IDS_PER_EVENT, publishEvents, type ServerEvent } from '../../realtime/server-events';
 import type { TaskChange } from '../tasks/task-changes';
+import { listActiveDispatchers } from '../users/users.queries';
+import { enqueuePushes } from './push.jobs';
+import { buildTaskPushes, concernsDispatchers } from './task-pushes';
 
 function listAffectedEmployeeIds({ previousTask, task }: TaskChange): string[] {
   return [...new Set([previousTask?.assigneeId, task.assigneeId])].flatMap((id) => id ?? []);
 }
 
-export async function announceTaskChanges(
-  { database, company }: UserContext,
-  changes: TaskChange[],
-): Promise<void> {
+function buildTaskEvents(companyId: string, changes: TaskChange[]): ServerEvent[] {
   const changesByAudience = groupItems(changes, (change) => listAffectedEmployeeIds(change).join());
-  const events = [...changesByAudience.values()]
+  return [...changesByAudience.values()]
     .flatMap((group) => splitIntoChunks(group, MAX_IDS_PER_EVENT))
-    .map((chunk): ServerEvent => ({
+    .map((chunk) => ({
       type: 'tasks_changed',
-      companyId: company.id,
+      companyId,
       taskIds: chunk.map((change) => change.task.id),
       employeeIds: [...new Set(chunk.flatMap(listAffectedEmployeeIds))],
     }));
-  await publishEvents(database, events);
+}
+
+/** Sends the socket events and the pushes for `changes` when the transaction commits. */
+export async function announceTaskChanges(transaction: UserContext, changes: TaskChange[]): Promise<void> {
+  const dispatchers = changes.some(concernsDispatchers) ? await listActiveDispatchers(transaction) : [];
+  const dispatcherIds = dispatchers.map((dispatcher) => dispatcher.id);
+  await enqueuePushes(transaction, buildTaskPushes(changes, dispatcherIds));
+  await publishEvents(transaction.database, buildTaskEvents(transaction.company.id, changes));
 }
