@@ -14,13 +14,15 @@ CREATE TABLE media (
   -- Null until an event, form response or message refers to the media.
   attached_at timestamptz(3)
 );
+CREATE INDEX media_unattached_idx ON media (created_at) WHERE attached_at IS NULL;
 
 CREATE TABLE form_responses (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  id uuid PRIMARY KEY,
   company_id uuid NOT NULL REFERENCES companies,
   task_id uuid NOT NULL REFERENCES tasks,
   sequence_number bigint GENERATED ALWAYS AS IDENTITY,
   user_id uuid NOT NULL REFERENCES users,
+  user_name text NOT NULL,
   template_version_id uuid NOT NULL REFERENCES form_template_versions,
   "values" jsonb NOT NULL,
   submitted_at timestamptz(3) NOT NULL

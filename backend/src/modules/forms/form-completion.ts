@@ -1,5 +1,5 @@
 import { ApiError } from '@waypost/domain/errors';
-import { listMissingFields } from '@waypost/domain/form-response';
+import { findLatestResponse, listMissingFields } from '@waypost/domain/form-response';
 import type { Task } from '@waypost/domain/task';
 import type { UserContext } from '../../context';
 import { listFormResponses } from './form-responses.queries';
@@ -11,20 +11,14 @@ export async function validateFormCompletion(context: UserContext, task: Task): 
 
   const [template] = await listTemplateVersions(context, [task.templateVersionId]);
   const responses = await listFormResponses(context, [task.id]);
-  const latestResponse = responses.findLast(
-    ({ userId, templateVersionId }) =>
-      userId === context.user.id && templateVersionId === task.templateVersionId,
-  );
+  const latestResponse = findLatestResponse(responses, context.user.id, task.templateVersionId);
 
-  const missingFieldKeys = listMissingFields(template?.fields ?? [], latestResponse?.values ?? {}).map(
-    (field) => field.key,
-  );
-  if (missingFieldKeys.length > 0) {
-    throw new ApiError(
-      'form_incomplete',
-      `Required form fields have no value: ${missingFieldKeys.join(', ')}`,
-      { missingFieldKeys },
-    );
+  const missingFields = listMissingFields(template?.fields ?? [], latestResponse?.values ?? {});
+  if (missingFields.length > 0) {
+    const fieldNames = missingFields.map(({ key, label }) => `${key} (${label})`);
+    throw new ApiError('form_incomplete', `Required form fields have no value: ${fieldNames.join(', ')}`, {
+      missingFieldKeys: missingFields.map((field) => field.key),
+    });
   }
   return latestResponse?.id;
 }

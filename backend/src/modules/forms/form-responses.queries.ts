@@ -15,3 +15,14 @@ export function listFormResponses(
     [company.id, taskIds],
   );
 }
+
+export async function insertFormResponse(
+  { database, company }: CompanyScope,
+  response: FormResponse,
+): Promise<void> {
+  await database.query(
+    `INSERT INTO form_responses (company_id, ${formResponseColumns.nameList})
+     SELECT $1, ${formResponseColumns.nameList} FROM json_populate_recordset(NULL::form_responses, $2)`,
+    [company.id, formResponseColumns.serializeRows([response])],
+  );
+}

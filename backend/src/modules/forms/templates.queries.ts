@@ -1,21 +1,24 @@
-import type { FormTemplate } from '@waypost/domain/form-template';
-import { queryRows, type CompanyScope } from '../../database/database';
+import type { FormTemplate, TemplateContent } from '@waypost/domain/form-template';
+import { queryOptionalRow, queryRow, queryRows, type CompanyScope } from '../../database/database';
 
 const TEMPLATE_SELECT_LIST = `versions.template_id AS id, versions.company_id AS "companyId",
   versions.id AS "versionId", versions.name, versions.fields`;
 
-/** The current version of each template that is not archived. */
+const CURRENT_VERSION_JOIN = `CROSS JOIN LATERAL (
+  SELECT * FROM form_template_versions WHERE template_id = form_templates.id ORDER BY sequence_number DESC LIMIT 1
+) AS versions`;
+
+/** The current version of each template that is not archived, by name. `templateIds` narrows the list. */
 export function listCurrentTemplates(
   { database, company }: CompanyScope,
-  templateIds: string[],
+  templateIds?: string[],
 ): Promise<FormTemplate[]> {
   return queryRows(
     database,
-    `SELECT DISTINCT ON (versions.template_id) ${TEMPLATE_SELECT_LIST}
-     FROM form_template_versions AS versions
-     JOIN form_templates ON form_templates.id = versions.template_id
-     WHERE versions.company_id = $1 AND versions.template_id = ANY($2) AND form_templates.archived_at IS NULL
-     ORDER BY versions.template_id, versions.sequence_number DESC`,
+    `SELECT ${TEMPLATE_SELECT_LIST} FROM form_templates ${CURRENT_VERSION_JOIN}
+     WHERE form_templates.company_id = $1 AND archived_at IS NULL
+       AND ($2::uuid[] IS NULL OR form_templates.id = ANY($2))
+     ORDER BY lower(versions.name), versions.sequence_number`,
     [company.id, templateIds],
   );
 }
@@ -30,5 +33,38 @@ export function listTemplateVersions(
      WHERE versions.company_id = $1 AND versions.id = ANY($2)
      ORDER BY versions.sequence_number`,
     [company.id, versionIds],
+  );
+}
+
+export function insertTemplate({ database, company }: CompanyScope): Promise<{ id: string }> {
+  return queryRow(database, 'INSERT INTO form_templates (company_id) VALUES ($1) RETURNING id', [company.id]);
+}
+
+export function insertTemplateVersion(
+  { database, company }: CompanyScope,
+  templateId: string,
+  { name, fields }: TemplateContent,
+): Promise<FormTemplate> {
+  return queryRow(
+    database,
+    `INSERT INTO form_template_versions AS versions (company_id, template_id, name, fields)
+     VALUES ($1, $2, $3, $4) RETURNING ${TEMPLATE_SELECT_LIST}`,
+    [company.id, templateId, name, JSON.stringify(fields)],
+  );
+}
+
+export function markTemplateArchived(
+  { database, company }: CompanyScope,
+  templateId: string,
+  archivedAt: string,
+): Promise<FormTemplate | null> {
+  return queryOptionalRow(
+    database,
+    `WITH archived_templates AS (
+       UPDATE form_templates SET archived_at = coalesce(archived_at, $3)
+       WHERE company_id = $1 AND id = $2 RETURNING id
+     )
+     SELECT ${TEMPLATE_SELECT_LIST} FROM archived_templates AS form_templates ${CURRENT_VERSION_JOIN}`,
+    [company.id, templateId, archivedAt],
   );
 }
