@@ -1,6 +1,6 @@
-import { taskListQuerySchema, taskListResponseSchema } from '@waypost/domain/task-list';
+import { taskCountsSchema, taskListQuerySchema, taskListResponseSchema } from '@waypost/domain/task-list';
 import { defineRoute, type Route } from '../../http/route';
-import { listTaskPage } from './task-list.queries';
+import { countTasks, listTaskPage } from './task-list.queries';
 
 export const taskListRoutes: Route[] = [
   defineRoute({
@@ -11,5 +11,13 @@ export const taskListRoutes: Route[] = [
     query: taskListQuerySchema,
     response: taskListResponseSchema,
     handle: (context, { query }) => listTaskPage(context, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/task-counts',
+    summary: "Count today's tasks and the tasks that need attention",
+    access: 'dispatcher',
+    response: taskCountsSchema,
+    handle: countTasks,
   }),
 ];
