@@ -11,6 +11,10 @@ export interface TaskReferences {
   getTemplateVersionId(templateId: string): string;
 }
 
+export function isAssignable(user: User): boolean {
+  return user.role === 'employee' && user.active;
+}
+
 /** Loads the references of any number of tasks with one query per kind. */
 export async function loadTaskReferences(
   scope: CompanyScope,
@@ -25,7 +29,7 @@ export async function loadTaskReferences(
     getAssignee(assigneeId) {
       const user = users.find(({ id }) => id === assigneeId);
       if (!user) throw createNotFoundError('User', assigneeId);
-      if (user.role !== 'employee' || !user.active) {
+      if (!isAssignable(user)) {
         throw createValidationError('assigneeId', `must be an active employee, received ${assigneeId}`);
       }
       return user;
