@@ -1,0 +1,107 @@
+import { describe, expect } from 'vitest';
+import { buildErrorResponse } from '../support/api-client';
+import { test } from '../support/api-test';
+import { createTestCompany, createUniqueEmail } from '../support/test-company';
+import { createTestTask } from '../support/test-tasks';
+
+function postInvitation(admin, fields = {}) {
+  return admin.api.post('/users', {
+    email: createUniqueEmail(),
+    displayName: 'Priya Nair',
+    role: 'employee',
+    ...fields,
+  });
+}
+
+const patchUser = (admin, user, fields) => admin.api.patch(`/users/${user.id}`, fields);
+
+describe('invitation', () => {
+  test('creates an active user who has never signed in', async ({ team }) => {
+    const { body } = await postInvitation(team.admin);
+    expect(body.user).toMatchObject({ companyId: team.company.id, active: true, lastSeenAt: null });
+  });
+
+  test('e-mails the invited user', async ({ server, team }) => {
+    const { body } = await postInvitation(team.admin);
+    await expect
+      .poll(() => server.mailer.messages.find((message) => message.to === body.user.email)?.text)
+      .toContain('Alex Kim has invited you to join Capital Mechanical');
+  });
+
+  test.for(['dispatcher', 'employee'])('returns 403 to the %s', async (role, { team }) => {
+    expect(await postInvitation(team[role])).toMatchObject(buildErrorResponse(403, 'role_forbidden'));
+  });
+
+  test('returns 409 for an address in use that differs only in case', async ({ team }) => {
+    const response = await postInvitation(team.admin, { email: team.employee.email.toUpperCase() });
+    expect(response).toMatchObject(buildErrorResponse(409, 'email_in_use'));
+  });
+
+  test('returns 409 for an address in use in another company', async ({ server, team }) => {
+    const otherTeam = await createTestCompany(server);
+    const response = await postInvitation(team.admin, { email: otherTeam.employee.email });
+    expect(response).toMatchObject(buildErrorResponse(409, 'email_in_use'));
+  });
+
+  test('accepts the address of a deactivated user', async ({ team }) => {
+    await patchUser(team.admin, team.employee, { active: false });
+    expect((await postInvitation(team.admin, { email: team.employee.email })).status).toBe(200);
+  });
+
+  test('returns 400 for an employee with the admin flag', async ({ team }) => {
+    const response = await postInvitation(team.admin, { isAdmin: true });
+    expect(response).toMatchObject(buildErrorResponse(400, 'validation_failed'));
+  });
+});
+
+describe('editing a user', () => {
+  test("applies a new role to the user's existing session", async ({ team }) => {
+    await patchUser(team.admin, team.employee, { role: 'dispatcher' });
+    expect((await team.employee.api.get('/tasks')).status).toBe(200);
+  });
+
+  test('clears the admin flag of an admin who becomes an employee', async ({ team }) => {
+    await patchUser(team.admin, team.dispatcher, { isAdmin: true });
+    const { body } = await patchUser(team.admin, team.dispatcher, { role: 'employee' });
+    expect(body.user.isAdmin).toBe(false);
+  });
+
+  test('returns 409 when reactivating a user whose address has been taken', async ({ team }) => {
+    await patchUser(team.admin, team.employee, { active: false });
+    await postInvitation(team.admin, { email: team.employee.email });
+    const response = await patchUser(team.admin, team.employee, { active: true });
+    expect(response).toMatchObject(buildErrorResponse(409, 'email_in_use'));
+  });
+});
+
+describe('last admin', () => {
+  test.for([{ isAdmin: false }, { role: 'employee' }, { active: false }])(
+    'refuses %j',
+    async (fields, { team }) => {
+      const response = await patchUser(team.admin, team.admin, fields);
+      expect(response).toMatchObject(buildErrorResponse(422, 'last_admin_required'));
+    },
+  );
+
+  test('can step down after promoting another admin', async ({ team }) => {
+    await patchUser(team.admin, team.dispatcher, { isAdmin: true });
+    expect((await patchUser(team.admin, team.admin, { isAdmin: false })).status).toBe(200);
+  });
+
+  test('remains when two admins demote each other concurrently', async ({ team }) => {
+    await patchUser(team.admin, team.dispatcher, { isAdmin: true });
+    await Promise.all([
+      patchUser(team.admin, team.dispatcher, { isAdmin: false }),
+      patchUser(team.dispatcher, team.admin, { isAdmin: false }),
+    ]);
+    const { body } = await team.dispatcher.api.get('/users');
+    expect(body.users.filter((user) => user.isAdmin)).toHaveLength(1);
+  });
+});
+
+test('GET /users counts only the open tasks of each user', async ({ team }) => {
+  for (const status of ['assigned', 'in_progress', 'declined', 'completed'])
+    await createTestTask(team, { status });
+  const { body } = await team.dispatcher.api.get('/users');
+  expect(body.users.find((user) => user.id === team.employee.id).openTaskCount).toBe(2);
+});
