@@ -5,6 +5,7 @@ import { describe, expect } from 'vitest';
 import { buildErrorResponse, requireSuccess } from '../support/api-client';
 import { test } from '../support/api-test';
 import { createTestCompany } from '../support/test-company';
+import { uploadTestFile, uploadTestPhoto } from '../support/test-media';
 import { connectTestSocket, sendTestMessages } from '../support/test-socket';
 
 async function fetchMessages(user, threadId, query = '') {
@@ -119,6 +120,33 @@ describe('sending a message', () => {
     const socket = await connectTestSocket(server.url, team.dispatcher.token);
     const response = await socket.sendMessage({ threadId: team.employee.id, text: 'Hello' });
     expect(response.error.code).toBe('validation_failed');
+  });
+});
+
+describe('sending a photo', () => {
+  test.for([
+    { reader: 'employee', expectedStatus: 200 },
+    { reader: 'otherEmployee', expectedStatus: 404 },
+  ])(
+    'answers $expectedStatus when $reader opens it',
+    async ({ reader, expectedStatus }, { server, team }) => {
+      const photo = await uploadTestPhoto(team.dispatcher);
+      const socket = await connectTestSocket(server.url, team.dispatcher.token);
+      await socket.sendMessage({ threadId: team.employee.id, mediaId: photo.id });
+      expect((await team[reader].api.get(`/media/${photo.id}/content`)).status).toBe(expectedStatus);
+    },
+  );
+
+  test("refuses another user's photo", async ({ server, team }) => {
+    const photo = await uploadTestPhoto(team.otherEmployee);
+    const socket = await connectTestSocket(server.url, team.employee.token);
+    expect((await socket.sendMessage({ mediaId: photo.id })).error.code).toBe('not_found');
+  });
+
+  test('refuses a file that is not a photo', async ({ server, team }) => {
+    const file = await uploadTestFile(team.employee);
+    const socket = await connectTestSocket(server.url, team.employee.token);
+    expect((await socket.sendMessage({ mediaId: file.id })).error.code).toBe('validation_failed');
   });
 });
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { setSubscription } from '@waypost/backend/modules/companies/companies.service';
 import {
@@ -6,6 +7,7 @@ import {
   MAX_FRAME_BURST_COUNT,
 } from '@waypost/backend/realtime/connection';
 import { LISTENER_APPLICATION_NAME } from '@waypost/backend/realtime/event-listener';
+import { MAX_IDS_PER_EVENT, publishEvents } from '@waypost/backend/realtime/server-events';
 import { MAX_SOCKET_FRAME_BYTES } from '@waypost/domain/limits';
 import { describe, expect } from 'vitest';
 import { test } from '../support/api-test';
@@ -102,6 +104,25 @@ describe('limits', () => {
     const socket = await connectTestSocket(server.url, team.employee.token);
     for (let index = 0; index < MAX_FRAME_BURST_COUNT; index += 1) socket.sendFrame({ type: 'ping' });
     expect(await socket.closed).toEqual({ code: 4429, reason: 'rate_limited' });
+  });
+
+  test('drops a client that stops reading', async ({ server, team }) => {
+    const slowSocket = await connectTestSocket(server.url, team.employee.token);
+    const otherSocket = await connectTestSocket(server.url, team.otherEmployee.token);
+    const buildEvent = (employee) => ({
+      type: 'tasks_changed',
+      companyId: team.company.id,
+      employeeIds: [employee.id],
+      taskIds: Array.from({ length: MAX_IDS_PER_EVENT }, () => randomUUID()),
+    });
+    // About 16 MB, which exceeds the kernel's socket buffers as well as the server's limit.
+    const events = Array.from({ length: 4000 }, () => buildEvent(team.employee));
+
+    slowSocket.webSocket.pause();
+    await publishEvents(server.pool, [...events, buildEvent(team.otherEmployee)]);
+    await otherSocket.waitForFrame('task_changed');
+    slowSocket.webSocket.resume();
+    expect((await slowSocket.closed).code).toBe(1006);
   });
 });
 
