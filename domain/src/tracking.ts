@@ -67,9 +67,23 @@ export type AssigneeSuggestion = z.infer<typeof assigneeSuggestionSchema>;
 export const suggestionsResponseSchema = z.object({ suggestions: z.array(assigneeSuggestionSchema) });
 export type SuggestionsResponse = z.infer<typeof suggestionsResponseSchema>;
 
+/** Devices report an unknown charge as -1. */
+export function normalizeBattery(battery: number | null): number | null {
+  return battery !== null && battery >= 0 && battery <= 1 ? battery : null;
+}
+
 /** The time at which a shift ends if nobody ends it. */
 export function getShiftExpiry(startedAt: string): string {
   return addMilliseconds(startedAt, MAX_SHIFT_DURATION_MS);
+}
+
+/** Whether the open shift that began at `startedAt` contains `at`. */
+export function isWithinShift(startedAt: string | null, at: string): boolean {
+  return startedAt !== null && startedAt <= at && at < getShiftExpiry(startedAt);
+}
+
+export function isShiftExpired(startedAt: string, now: string): boolean {
+  return now >= getShiftExpiry(startedAt);
 }
 
 type TrackedUser = Pick<User, 'id' | 'lastLat' | 'lastLng' | 'lastFixAt' | 'lastBattery'>;
