@@ -1,7 +1,8 @@
 // Travel is estimated from straight-line distance; no road network is consulted.
 import { calculateDistanceM, type Point } from './geo';
 import type { Task } from './task';
-import { MINUTE_MS, SECOND_MS } from './time';
+import { SECOND_MS } from './time';
+import { isPositionSuggestible } from './tracking';
 import type { User } from './user';
 
 export const TRAVEL_MODES = ['driving', 'cycling', 'walking'] as const;
@@ -21,7 +22,6 @@ const TRAVEL_PROFILES: Record<TravelMode, TravelProfile> = {
 };
 
 const KM_PER_HOUR_IN_M_PER_SECOND = 1000 / 3600;
-const MAX_POSITION_AGE_MS = 30 * MINUTE_MS;
 
 export interface TravelEstimate {
   distanceM: number;
@@ -40,10 +40,10 @@ export function estimateTravel(from: Point, to: Point, travelMode: TravelMode): 
   };
 }
 
-/** The last position, or null when there is none or it is older than MAX_POSITION_AGE_MS. */
+/** The last position, or null when there is none or it is too old to plan from. */
 export function getFreshPosition({ lastLat, lastLng, lastFixAt }: LastPosition, now: Date): Point | null {
   if (lastLat === null || lastLng === null || lastFixAt === null) return null;
-  return now.getTime() - Date.parse(lastFixAt) > MAX_POSITION_AGE_MS ? null : { lat: lastLat, lng: lastLng };
+  return isPositionSuggestible(lastFixAt, now) ? { lat: lastLat, lng: lastLng } : null;
 }
 
 /**

@@ -21,6 +21,7 @@ export interface Vehicle {
   startTime: number;
   endTime: number;
   capacity: number;
+  initialWorkload: number;
 }
 
 export interface Problem {

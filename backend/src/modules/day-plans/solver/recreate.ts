@@ -56,43 +56,9 @@ function findInsertionPosition(state: SearchState, stop: Stop, random: Random): 
   return best.previous;
 }
 
-type GetSortKey = (stop: Stop, random: Random) => number;
-
-const getRandomKey: GetSortKey = (_stop, random) => random.drawFraction();
-
-/** One is drawn per iteration, so a repeated entry is more likely. */
-const INSERTION_ORDERS: GetSortKey[] = [
-  getRandomKey,
-  getRandomKey,
-  getRandomKey,
-  ({ job }) => -job.demand,
-  (stop) => -stop.travelTimeFromNearestStart,
-  (stop) => stop.travelTimeFromNearestStart,
-  ({ job }) => job.latestStartTime - job.earliestStartTime,
-  ({ job }) => job.earliestStartTime,
-  ({ job }) => -job.latestStartTime,
-];
-
-/** A stable insertion sort, which on about 10 stops is much faster than Array.prototype.sort. */
-function sortStops(stops: Stop[], getSortKey: GetSortKey, random: Random): void {
-  stops.forEach((stop, unsortedIndex) => {
-    stop.sortKey = getSortKey(stop, random);
-    let index = unsortedIndex;
-    for (; index > 0; index--) {
-      const previous = stops[index - 1] as Stop;
-      if (previous.sortKey <= stop.sortKey) break;
-      stops[index] = previous;
-    }
-    stops[index] = stop;
-  });
-}
-
-/** Inserts each of `stops` that fits. Gives up once the result can only be rejected for exceeding `maxCost`. */
+/** Inserts each of `stops` that fits, in order. Gives up once the result can only be rejected. */
 export function recreateRoutes(state: SearchState, stops: Stop[], maxCost: number, random: Random): void {
   const canReducePenalty = state.committedPenalty > 0;
-  sortStops(stops, random.drawItem(INSERTION_ORDERS), random);
-  if (canReducePenalty) sortStops(stops, ({ job }) => -job.priority, random);
-
   for (const stop of stops) {
     const previous = findInsertionPosition(state, stop, random);
     if (previous?.route) state.insertStop(previous.route, stop, previous);

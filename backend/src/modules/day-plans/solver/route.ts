@@ -64,7 +64,7 @@ export class Route {
   setStops(stops: Stop[]): void {
     this.travelTime = 0;
     this.load = 0;
-    this.workload = 0;
+    this.workload = this.vehicle.initialWorkload;
     let previous = this.start;
     for (const stop of stops) {
       this.attachStop(stop, previous);

@@ -1,5 +1,6 @@
 // Ruin and recreate under simulated annealing, after "Slack Induction by String Removals" (SISR) by
 // Christiaens and Vanden Berghe.
+import { sortByPriority, sortByRandomCriterion } from './insertion-order';
 import { assignNeighbors } from './neighbors';
 import type { Problem, Solution } from './problem';
 import { Random } from './random';
@@ -12,6 +13,8 @@ import type { Stop } from './stop';
 const INITIAL_TEMPERATURE = 2;
 const FINAL_TEMPERATURE = 0.05;
 const ITERATIONS_PER_TEMPERATURE = 50;
+/** Below 1, because a job of high priority may take the only position that suits another. */
+const PRIORITY_ORDER_PROBABILITY = 0.7;
 
 export interface SolveOptions {
   seed: number;
@@ -35,7 +38,11 @@ function isBetterThan(state: SearchState, penalty: number, cost: number): boolea
 /** Returns whether the new solution was accepted. */
 function runIteration(state: SearchState, temperature: number, random: Random): boolean {
   const maxCost = state.getCost() - temperature * Math.log(random.drawFraction());
-  recreateRoutes(state, ruinRoutes(state, random), maxCost, random);
+  const stops = ruinRoutes(state, random);
+  sortByRandomCriterion(stops, random);
+  if (state.committedPenalty > 0 && random.drawBoolean(PRIORITY_ORDER_PROBABILITY)) sortByPriority(stops);
+  recreateRoutes(state, stops, maxCost, random);
+
   const isAccepted = isBetterThan(state, state.committedPenalty, maxCost);
   if (isAccepted) state.commitChanges();
   else state.rollBackChanges();
@@ -61,7 +68,10 @@ function runAnnealing(state: SearchState, getProgress: SolveOptions['getProgress
 }
 
 function insertUnassignedStops(state: SearchState, random: Random): void {
-  recreateRoutes(state, state.listUnassignedStops(), Infinity, random);
+  const stops = state.listUnassignedStops();
+  sortByRandomCriterion(stops, random);
+  sortByPriority(stops);
+  recreateRoutes(state, stops, Infinity, random);
   state.commitChanges();
 }
 
