@@ -1,0 +1,46 @@
+import type { GeocodeResult } from '@waypost/domain/geocoding';
+import { findCompanyArea, type GeocodingScope } from './company-area';
+import { isHighConfidence, isSameSite } from './confidence';
+import { searchLocalities } from './locality-search';
+import { rankCandidates } from './ranking';
+import { mergeSavedAddresses } from './saved-address-search';
+import { searchStreets } from './street-search';
+import { parseCoordinates } from './text/coordinates';
+import { tokenizeText, tokenizeWithoutUnits } from './text/tokens';
+
+const MAX_RESULT_COUNT = 6;
+// Bounds the work per request. A longer text is a description, which only a saved address can match.
+const MAX_TOKEN_COUNT = 24;
+
+async function searchPublicData(scope: GeocodingScope, query: string): Promise<GeocodeResult[]> {
+  const tokens = tokenizeWithoutUnits(query);
+  if (tokens.length === 0 || tokens.length > MAX_TOKEN_COUNT) return [];
+  const area = await findCompanyArea(scope);
+  const streets = await searchStreets(scope.database, tokens, area.center);
+  const hasReliableStreet = streets.some((candidate) => candidate.isReliable);
+  const localities = hasReliableStreet ? [] : await searchLocalities(scope.database, tokens, area);
+  const candidates = rankCandidates([...streets, ...localities], area);
+  return candidates.slice(0, MAX_RESULT_COUNT).map((candidate, index) => ({
+    label: candidate.label,
+    lat: candidate.lat,
+    lng: candidate.lng,
+    matchLevel: candidate.matchLevel,
+    isHighConfidence: index === 0 && isHighConfidence(candidate, streets, area),
+  }));
+}
+
+function removeDuplicates(results: GeocodeResult[]): GeocodeResult[] {
+  return results.filter(
+    (result, index) =>
+      index === results.findIndex((other) => other.label === result.label && isSameSite(other, result)),
+  );
+}
+
+/** Results for an address, a part of one, or coordinates, best first. Uses one connection at a time. */
+export async function geocodeAddress(scope: GeocodingScope, query: string): Promise<GeocodeResult[]> {
+  const coordinates = parseCoordinates(query);
+  if (coordinates) return [coordinates];
+  if (tokenizeText(query).length === 0) return [];
+  const results = await mergeSavedAddresses(scope, query, await searchPublicData(scope, query));
+  return removeDuplicates(results).slice(0, MAX_RESULT_COUNT);
+}
