@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Task } from '@waypost/domain/task';
 import type { TaskEvent } from '@waypost/domain/task-event';
 import type { UserContext } from '../../context';
+import { saveTaskAddresses } from '../geocoding/task-addresses';
 import { announceTaskChanges } from '../push/task-announcements';
 import { insertTaskEvents } from './task-events.queries';
 import { upsertTasks } from './tasks.queries';
@@ -63,5 +64,6 @@ export async function saveTaskChanges(transaction: UserContext, changes: TaskCha
   const events = changes.flatMap((change) => change.event ?? []);
   await upsertTasks(transaction, tasks);
   await insertTaskEvents(transaction, events);
+  await saveTaskAddresses(transaction, changes);
   await announceTaskChanges(transaction, changes);
 }
