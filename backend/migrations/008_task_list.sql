@@ -31,7 +31,10 @@ CREATE INDEX tasks_assignee_sort_idx
   ON tasks (company_id, coalesce(assignee_id, '00000000-0000-0000-0000-000000000000'), window_start);
 
 -- Filters that match few tasks.
+CREATE INDEX tasks_awaiting_arrival_idx
+  ON tasks (company_id, window_start, number) WHERE status IN ('assigned', 'accepted');
 CREATE INDEX tasks_pending_check_in_idx ON tasks (company_id) WHERE check_in_state = 'pending';
 CREATE INDEX tasks_failed_visit_idx ON tasks (company_id, status) WHERE failed_visit_at IS NOT NULL;
 CREATE INDEX tasks_conflicting_work_idx ON tasks (company_id, status) WHERE has_conflicting_work;
 CREATE INDEX tasks_replaced_idx ON tasks (company_id, window_start) WHERE replaced_by_task_id IS NOT NULL;
+CREATE INDEX task_events_failed_visit_filter_idx ON task_events (company_id, task_id) WHERE details ? 'failedVisitReason';

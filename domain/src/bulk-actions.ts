@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_BULK_TASK_COUNT } from './limits';
-import { dateSchema, idSchema, longTextSchema } from './primitives';
+import { dateSchema, idSchema, longTextSchema, timeOfDaySchema } from './primitives';
 import { taskSchema, type Task } from './task';
 import { addMilliseconds, convertLocalTime, getLocalTimeOfDay } from './time';
 
@@ -22,7 +22,7 @@ export type BulkAssignRequest = z.infer<typeof bulkAssignRequestSchema>;
 export const bulkRescheduleRequestSchema = selectionSchema.extend({
   date: dateSchema,
   /** HH:mm in the company's timezone. Without it, each task keeps its own start time. */
-  startTime: z.iso.time({ precision: -1, error: 'must be an HH:mm time' }).optional(),
+  startTime: timeOfDaySchema.optional(),
 });
 export type BulkRescheduleRequest = z.infer<typeof bulkRescheduleRequestSchema>;
 
