@@ -243,7 +243,11 @@ describe('refusals', () => {
   });
 
   test('returns 400 for a date with more than 1,000 tasks', async ({ server, team }) => {
-    await insertTaskCopies(server, await createPlannableTask(team), Array(MAX_DAY_PLAN_TASK_COUNT).fill({}));
+    await insertTaskCopies(
+      server.pool,
+      await createPlannableTask(team),
+      Array(MAX_DAY_PLAN_TASK_COUNT).fill({}),
+    );
     expect(await postPlanPreview(team)).toMatchObject(validationError);
   });
 });

@@ -3,7 +3,6 @@ import { allocateTaskNumbers, upsertTasks } from '@waypost/backend/modules/tasks
 import { buildApplyRequest } from '@waypost/domain/day-plan';
 import { addDays, convertLocalTime, getLocalDate } from '@waypost/domain/time';
 import { requireSuccess } from './api-client';
-import type { TestServer } from './test-server';
 import { createTestTask } from './test-tasks';
 
 const TIMEZONE = 'America/New_York';
@@ -26,8 +25,8 @@ export function createPlannableTask(team, fields = {}) {
 }
 
 /** Stores one copy of `task` per item of `fieldSets`, in one statement. */
-export async function insertTaskCopies(server: TestServer, task, fieldSets) {
-  const scope = { database: server.pool, company: { id: task.companyId } };
+export async function insertTaskCopies(database, task, fieldSets) {
+  const scope = { database, company: { id: task.companyId } };
   const firstNumber = await allocateTaskNumbers(scope, fieldSets.length);
   const copies = fieldSets.map((fields, index) => ({
     ...task,

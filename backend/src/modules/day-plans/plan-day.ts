@@ -46,7 +46,7 @@ function solveWithFixedJobs(problem: Problem, fixedJobCount: number, clock: Cloc
 }
 
 /** Blocks its thread for seconds, so the server calls it only through DayPlanner. */
-export function planDay(input: PlanInput, clock: Clock = systemClock): DayPlan {
+export function planDay(input: PlanInput, clock = systemClock): DayPlan {
   const { settings, starts, tasks } = input;
   const fixedTasks = tasks.filter((task) => isTaskFixed(task) && !isTaskUnderway(task, settings));
   const jobTasks = [...fixedTasks, ...tasks.filter((task) => !isTaskFixed(task))];

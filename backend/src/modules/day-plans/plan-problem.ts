@@ -15,8 +15,8 @@ import type { Job, Problem, Vehicle } from './solver/problem';
 const MINUTE_SECONDS = 60;
 /** Counted as workload for each visit, so that tasks with no time on site are spread too. */
 const VISIT_OVERHEAD_MINUTES = 10;
-/** Closing a gap of two 30-minute tasks between employees is worth about 27 minutes of travel. */
-const EVEN_WORKLOAD_WEIGHT = 1 / 7200;
+/** Closing a gap of two 30-minute tasks between employees is worth about 13 minutes of travel. */
+const EVEN_WORKLOAD_WEIGHT = 1 / 14_400;
 /** A location at no distance from any other. Routes end there, so the trip home is not counted. */
 const OPEN_END_LOCATION_INDEX = 0;
 
