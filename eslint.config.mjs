@@ -58,6 +58,8 @@ export default defineConfig(
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
       // winston and React Native declare class instances as interfaces, which this rule reports.
       '@typescript-eslint/no-unsafe-class-instance-assignment': 'off',
+      // RTK Query declares a query without arguments as build.query<Result, void>.
+      '@typescript-eslint/no-invalid-void-type': 'off',
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },

@@ -1,0 +1,46 @@
+import { use, useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useRequiredContext } from '../../../hooks/use-required-context';
+import { FeedbackHost } from './FeedbackHost';
+import { LayerIdContext, OverlayStateContext, useOverlay } from './overlay-context';
+
+interface ModalLayerProps {
+  label: string;
+  /** Called for Android's back button. */
+  onRequestClose: () => void;
+}
+
+/** A transparent full-screen modal, shown while mounted. One that opens over another is rendered inside it. */
+export function ModalLayer({
+  label,
+  onRequestClose,
+  children,
+}: PropsWithChildren<ModalLayerProps>): ReactNode {
+  const id = useId();
+  const parentId = use(LayerIdContext);
+  const { addLayer } = useOverlay();
+  const { dialog, visibleLayerIds } = useRequiredContext(OverlayStateContext);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    return addLayer({ id, parentId });
+  }, [addLayer, id, parentId]);
+
+  if (!visibleLayerIds.includes(id)) return null;
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={dialog ? () => dialog.resolve(false) : onRequestClose}
+    >
+      <GestureHandlerRootView>
+        <LayerIdContext value={id}>
+          <FeedbackHost>{children}</FeedbackHost>
+        </LayerIdContext>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
