@@ -1,5 +1,5 @@
-import { parseInput } from './validation';
 import { z } from 'zod';
+import { parseInput } from './validation';
 
 const MIN_AUTH_SECRET_LENGTH = 16;
 
@@ -16,6 +16,8 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   MAIL_FROM: z.string('is required').includes('@', 'must contain an e-mail address'),
   MEDIA_DIRECTORY: z.string('is required').min(1, 'must not be empty'),
   PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' }).optional(),
+  /** The APNs topic of pushes. */
+  IOS_BUNDLE_ID: z.string().min(1, 'must not be empty').default('com.waypost.app'),
   TRUST_PROXY: z.union([z.coerce.number().int().nonnegative(), z.string()]).default(0),
   LOCATION_RETENTION_DAYS: z.coerce.number().int().min(1).max(3650).default(90),
 });

@@ -8,6 +8,8 @@ import type { MediaStorage } from './adapters/media-storage';
 import type { PushSender } from './adapters/push-sender';
 import type { ServerConfig } from './config';
 import type { Database } from './database/database';
+import type { DayPlanner } from './modules/day-plans/day-planner';
+import type { PositionAnnouncer } from './modules/tracking/position-announcer';
 
 /** What an entry point hands to createServer. */
 export interface ServerDependencies {
@@ -24,6 +26,8 @@ export interface ServerContext extends ServerDependencies {
   /** The pool, or the transaction's client inside runInTransaction. */
   database: Database;
   jobQueue: PgBoss;
+  positionAnnouncer: PositionAnnouncer;
+  dayPlanner: DayPlanner;
 }
 
 /** The context of work done on behalf of a user. */

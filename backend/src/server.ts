@@ -6,7 +6,12 @@ import type { ServerContext, ServerDependencies } from './context';
 import { createApp } from './http/app';
 import { jobs } from './jobs/jobs';
 import { createJobQueue, startJobWorkers } from './jobs/job-queue';
+import { DayPlanner } from './modules/day-plans/day-planner';
+import { startPositionAnnouncer } from './modules/tracking/position-announcer';
 import { startSocketServer } from './realtime/socket-server';
+
+/** Node's default of 511 drops connections when thousands of phones reconnect at once. */
+const CONNECTION_BACKLOG = 4096;
 
 export interface Server {
   context: ServerContext;
@@ -25,6 +30,8 @@ export async function createServer(
     ...dependencies,
     database: dependencies.pool,
     jobQueue: createJobQueue(dependencies),
+    positionAnnouncer: startPositionAnnouncer(dependencies),
+    dayPlanner: new DayPlanner(),
   };
   const httpServer = http.createServer(createApp(context, leadingMiddleware));
   await startJobWorkers(context, jobs);
@@ -33,12 +40,13 @@ export async function createServer(
   return {
     context,
     async listen(port, host) {
-      await once(httpServer.listen(port, host), 'listening');
+      await once(httpServer.listen({ port, host, backlog: CONNECTION_BACKLOG }), 'listening');
       return (httpServer.address() as AddressInfo).port;
     },
     async close() {
       await Promise.all([once(httpServer.close(), 'close'), socketServer.close()]);
-      await context.jobQueue.stop();
+      context.positionAnnouncer.stop();
+      await Promise.all([context.jobQueue.stop(), context.dayPlanner.close()]);
     },
   };
 }

@@ -25,4 +25,5 @@ export const MAX_IMPORT_ROW_COUNT = 5000;
 export const MAX_IMPORT_SIZE_BYTES = 5 * 1024 * 1024;
 export const MAX_BULK_TASK_COUNT = 1000;
 export const MAX_DAY_PLAN_TASK_COUNT = 1000;
+export const MAX_DAY_PLAN_EMPLOYEE_COUNT = 500;
 export const MAX_REPORT_RANGE_DAYS = 366;

@@ -62,3 +62,6 @@ export const timestampSchema = z.iso
   .datetime({ offset: true, error: 'must be an ISO 8601 timestamp' })
   .refine((timestamp) => SUPPORTED_YEAR_PATTERN.test(timestamp), SUPPORTED_YEAR_MESSAGE)
   .pipe(z.string().overwrite((timestamp) => new Date(timestamp).toISOString()));
+
+/** A wall-clock time, HH:mm, in the company's timezone. */
+export const timeOfDaySchema = z.iso.time({ precision: -1, error: 'must be an HH:mm time' });

@@ -48,3 +48,7 @@ export type TeamMember = z.infer<typeof teamMemberSchema>;
 
 export const userListResponseSchema = z.object({ users: z.array(teamMemberSchema) });
 export type UserListResponse = z.infer<typeof userListResponseSchema>;
+
+export function isAssignable(user: Pick<User, 'role' | 'active'>): boolean {
+  return user.role === 'employee' && user.active;
+}

@@ -1,0 +1,60 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { TabBar, type TabIcons } from '../components/ui';
+import { TeamScreen } from '../screens/admin/team/TeamScreen';
+import { TemplatesScreen } from '../screens/admin/templates/TemplatesScreen';
+import { ChatListScreen } from '../screens/chat/ChatListScreen';
+import { EmployeeChatScreen } from '../screens/chat/EmployeeChatScreen';
+import { BoardScreen } from '../screens/dispatcher/board/BoardScreen';
+import { LiveMapScreen } from '../screens/dispatcher/live-map/LiveMapScreen';
+import { ReportsScreen } from '../screens/dispatcher/reports/ReportsScreen';
+import { EmployeeMapScreen } from '../screens/employee/EmployeeMapScreen';
+import { ProfileScreen } from '../screens/employee/ProfileScreen';
+import { TasksScreen } from '../screens/employee/TasksScreen';
+import { selectUser } from '../store/account-slice';
+import { useAppSelector } from '../store/hooks';
+import type { DispatcherTabParams, EmployeeTabParams } from './routes';
+
+const TAB_ICONS: Record<keyof (EmployeeTabParams & DispatcherTabParams), TabIcons> = {
+  Tasks: { focused: 'list', unfocused: 'list-outline' },
+  Board: { focused: 'grid', unfocused: 'grid-outline' },
+  Map: { focused: 'map', unfocused: 'map-outline' },
+  Chat: { focused: 'chatbubbles', unfocused: 'chatbubbles-outline' },
+  Profile: { focused: 'person-circle', unfocused: 'person-circle-outline' },
+  Reports: { focused: 'stats-chart', unfocused: 'stats-chart-outline' },
+  Team: { focused: 'people', unfocused: 'people-outline' },
+  Templates: { focused: 'document-text', unfocused: 'document-text-outline' },
+};
+
+const NAVIGATOR_PROPS = {
+  screenOptions: { headerShown: false },
+  tabBar: (props: BottomTabBarProps): ReactNode => <TabBar {...props} iconsByRoute={TAB_ICONS} />,
+};
+
+const EmployeeTab = createBottomTabNavigator<EmployeeTabParams>();
+const DispatcherTab = createBottomTabNavigator<DispatcherTabParams>();
+
+export function EmployeeTabs(): ReactNode {
+  return (
+    <EmployeeTab.Navigator {...NAVIGATOR_PROPS}>
+      <EmployeeTab.Screen name="Tasks" component={TasksScreen} />
+      <EmployeeTab.Screen name="Map" component={EmployeeMapScreen} />
+      <EmployeeTab.Screen name="Chat" component={EmployeeChatScreen} />
+      <EmployeeTab.Screen name="Profile" component={ProfileScreen} />
+    </EmployeeTab.Navigator>
+  );
+}
+
+export function DispatcherTabs(): ReactNode {
+  const isAdmin = useAppSelector((state) => selectUser(state).isAdmin);
+  return (
+    <DispatcherTab.Navigator {...NAVIGATOR_PROPS}>
+      <DispatcherTab.Screen name="Board" component={BoardScreen} />
+      <DispatcherTab.Screen name="Map" component={LiveMapScreen} />
+      <DispatcherTab.Screen name="Chat" component={ChatListScreen} />
+      <DispatcherTab.Screen name="Reports" component={ReportsScreen} />
+      {isAdmin && <DispatcherTab.Screen name="Team" component={TeamScreen} />}
+      {isAdmin && <DispatcherTab.Screen name="Templates" component={TemplatesScreen} />}
+    </DispatcherTab.Navigator>
+  );
+}

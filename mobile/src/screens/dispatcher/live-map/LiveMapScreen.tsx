@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function LiveMapScreen(): ReactNode {
+  return null;
+}

@@ -1,0 +1,115 @@
+import { ApiClient } from '../api/api-client';
+import { ObservableValue } from '../services/observable-value';
+import type { DeviceServices } from '../services/services';
+import { accountReceived } from '../store/account-slice';
+import { startSessionWorkers } from '../sync/session-workers';
+import {
+  deleteStoredSession,
+  loadStoredSession,
+  saveStoredSession,
+  type StoredSession,
+} from './stored-session';
+import { openUserSession, type SessionEndReason, type SessionWorker, type UserSession } from './user-session';
+import { clearUserStorage } from './user-storage';
+
+export type SessionState =
+  | { status: 'loading' }
+  | { status: 'storage_failed' }
+  | { status: 'signed_out'; endReason?: SessionEndReason; unsentChangeCount?: number }
+  | { status: 'not_eligible'; storedSession: StoredSession; unsentChangeCount?: number }
+  | { status: 'active'; session: UserSession };
+
+interface RunningSession {
+  storedSession: StoredSession;
+  session: UserSession;
+  workers: SessionWorker[];
+  abortController: AbortController;
+}
+
+/** Decides who is signed in, and starts and ends that user's session. */
+export class SessionManager {
+  readonly state = new ObservableValue<SessionState>({ status: 'loading' });
+  private readonly services: DeviceServices;
+  private runningSession: RunningSession | null = null;
+
+  constructor(services: DeviceServices) {
+    this.services = services;
+  }
+
+  async restoreSession(): Promise<void> {
+    try {
+      const storedSession = await loadStoredSession(this.services);
+      if (storedSession) await this.startSession(storedSession);
+      else this.state.setValue({ status: 'signed_out' });
+    } catch (error) {
+      this.services.crashReporter.recordError(error);
+      this.state.setValue({ status: 'storage_failed' });
+    }
+  }
+
+  async signIn(storedSession: StoredSession): Promise<void> {
+    const { user, company } = storedSession;
+    if (!company.subscriptionActive) {
+      this.state.setValue({ status: 'not_eligible', storedSession });
+      return;
+    }
+    await saveStoredSession(this.services, storedSession);
+    const session = await this.startSession(storedSession);
+    // The store may have restored an older account from this user's previous session.
+    session.store.dispatch(accountReceived({ user, company }));
+  }
+
+  async signOut(): Promise<void> {
+    const state = this.state.getValue();
+    const token =
+      state.status === 'not_eligible' ? state.storedSession.token : this.runningSession?.session.token;
+    await this.endSession('signed_out');
+    this.state.setValue({ status: 'signed_out' });
+    // Signing out works offline too. The phone no longer holds the token, and the server expires it.
+    await new ApiClient(this.services, { token })
+      .sendRequest({ method: 'POST', url: '/auth/sign-out' })
+      .catch(() => undefined);
+  }
+
+  /** Stops the workers and keeps the user signed in. */
+  stopSession(): RunningSession | null {
+    const { runningSession } = this;
+    this.runningSession = null;
+    runningSession?.abortController.abort();
+    runningSession?.workers.forEach((worker) => worker.stop());
+    return runningSession;
+  }
+
+  private async startSession(storedSession: StoredSession): Promise<UserSession> {
+    const abortController = new AbortController();
+    const session = await openUserSession(this.services, storedSession, {
+      signal: abortController.signal,
+      endSession: (reason) => void this.endSession(reason),
+    });
+    this.stopSession();
+    this.runningSession = { storedSession, session, abortController, workers: startSessionWorkers(session) };
+    this.state.setValue({ status: 'active', session });
+    return session;
+  }
+
+  private async endSession(reason: SessionEndReason): Promise<void> {
+    const stoppedSession = this.stopSession();
+    if (!stoppedSession) return;
+    const { storedSession, session, workers } = stoppedSession;
+    const { storage, crashReporter } = this.services;
+
+    this.state.setValue({ status: 'loading' });
+    await session.closeStorage();
+    for (const worker of workers) await worker.handleSessionEnd?.(reason).catch(crashReporter.recordError);
+    await deleteStoredSession(this.services).catch(crashReporter.recordError);
+    // An invalid session keeps the user's data, so that unsent work is sent after the next sign-in.
+    if (reason !== 'session_invalid')
+      await clearUserStorage(storage, session.userId).catch(crashReporter.recordError);
+
+    this.state.setValue(
+      reason === 'subscription_inactive'
+        ? { status: 'not_eligible', storedSession }
+        : { status: 'signed_out', endReason: reason },
+    );
+  }
+}

@@ -1,0 +1,56 @@
+import type { CreateTaskRequest, EditTaskRequest, StatusRequest } from '@waypost/domain/task-requests';
+import type { TaskActionResponse, TaskDetail, TaskResponse } from '@waypost/domain/task-responses';
+import { listTaskTags, serverApi } from './server-api';
+
+interface TaskTarget {
+  taskId: string;
+}
+
+// A failed write invalidates too, so that a version conflict loads the other dispatcher's change.
+function listWriteTags(
+  _result: unknown,
+  _error: unknown,
+  { taskId }: TaskTarget,
+): ReturnType<typeof listTaskTags> {
+  return listTaskTags([taskId]);
+}
+
+export const tasksApi = serverApi.injectEndpoints({
+  endpoints: (build) => ({
+    getTaskDetail: build.query<TaskDetail, string>({
+      query: (taskId) => ({ url: `/tasks/${taskId}` }),
+      providesTags: (_result, _error, taskId) => [{ type: 'Task', id: taskId }],
+    }),
+    createTask: build.mutation<TaskResponse, CreateTaskRequest>({
+      query: (data) => ({ method: 'POST', url: '/tasks', data }),
+      invalidatesTags: ['TaskList'],
+    }),
+    editTask: build.mutation<TaskResponse, TaskTarget & EditTaskRequest>({
+      query: ({ taskId, ...data }) => ({ method: 'PATCH', url: `/tasks/${taskId}`, data }),
+      invalidatesTags: listWriteTags,
+    }),
+    replaceTask: build.mutation<TaskResponse, TaskTarget & EditTaskRequest>({
+      query: ({ taskId, ...data }) => ({ method: 'POST', url: `/tasks/${taskId}/replacement`, data }),
+      invalidatesTags: listWriteTags,
+    }),
+    cancelTask: build.mutation<
+      TaskActionResponse,
+      TaskTarget & Pick<StatusRequest, 'clientId' | 'version' | 'text'>
+    >({
+      query: ({ taskId, ...data }) => ({
+        method: 'POST',
+        url: `/tasks/${taskId}/status`,
+        data: { ...data, status: 'cancelled' },
+      }),
+      invalidatesTags: listWriteTags,
+    }),
+  }),
+});
+
+export const {
+  useGetTaskDetailQuery,
+  useCreateTaskMutation,
+  useEditTaskMutation,
+  useReplaceTaskMutation,
+  useCancelTaskMutation,
+} = tasksApi;
