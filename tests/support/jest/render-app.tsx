@@ -1,0 +1,49 @@
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '@waypost/mobile/App';
+import { saveStoredSession } from '@waypost/mobile/session/stored-session';
+import { View } from 'react-native';
+import { createApiClient, requireSuccess } from '../api-client';
+import { createTestPhone } from '../test-phone';
+
+export const SERVER_URL = process.env.TEST_SERVER_URL;
+const fixtureApi = createApiClient(SERVER_URL);
+
+configure({ asyncUtilTimeout: 30_000 });
+
+/** Creates a company on the real backend, with the signed-in users of createTestCompany. */
+export async function createTestTeam(companyFields = {}) {
+  const { company, ...users } = await requireSuccess(fixtureApi.post('/test/companies', companyFields));
+  for (const user of Object.values(users)) user.api = createApiClient(SERVER_URL, user.token);
+  return { company, ...users };
+}
+
+export async function fetchLastCode(email: string) {
+  return (await requireSuccess(fixtureApi.get(`/test/codes/${email}`))).code;
+}
+
+/** Stands in for a native view. A test reads its props and fires its events through `testID`. */
+function createFakeView(testID: string) {
+  return function FakeView(props) {
+    return <View testID={testID} {...props} />;
+  };
+}
+
+/** Renders the whole app against the real backend, signed in as `user` unless that is null. */
+export async function renderApp(user, phoneOptions = {}) {
+  const phone = createTestPhone(SERVER_URL, phoneOptions);
+  if (user)
+    await saveStoredSession(phone.services, {
+      token: user.token,
+      ...(await requireSuccess(user.api.get('/me'))),
+    });
+  await render(<App services={{ DateTimePicker: createFakeView('date-time-picker'), ...phone.services }} />);
+  return phone;
+}
+
+export async function pressButton(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export async function enterText(label: string | RegExp, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
