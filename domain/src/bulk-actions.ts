@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_BULK_TASK_COUNT } from './limits';
 import { dateSchema, idSchema, longTextSchema, timeOfDaySchema } from './primitives';
 import { taskSchema, type Task } from './task';
+import { isReassignableStatus } from './task-status';
 import { addMilliseconds, convertLocalTime, getLocalTimeOfDay } from './time';
 
 const taskVersionSchema = taskSchema.pick({ id: true, version: true });
@@ -51,6 +52,16 @@ export const bulkActionResponseSchema = z.object({
   skippedTasks: z.array(skippedTaskSchema),
 });
 export type BulkActionResponse = z.infer<typeof bulkActionResponseSchema>;
+
+/** Accepted or started work reaches another employee only as a replacement task. */
+export function isReplacedByAssignment(task: Task, assigneeId: string | null): boolean {
+  return task.assigneeId !== assigneeId && !isReassignableStatus(task.status);
+}
+
+/** A visit that has started or failed stays on record under its own window. */
+export function isReplacedByRescheduling(task: Task): boolean {
+  return task.status === 'in_progress' || task.failedVisitAt !== null;
+}
 
 type TaskWindow = Pick<Task, 'windowStart' | 'windowEnd'>;
 

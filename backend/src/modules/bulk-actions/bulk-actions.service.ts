@@ -1,4 +1,6 @@
 import {
+  isReplacedByAssignment,
+  isReplacedByRescheduling,
   rescheduleWindow,
   type BulkActionResponse,
   type BulkAssignRequest,
@@ -11,12 +13,13 @@ import {
 import { createNotFoundError, createValidationError } from '@waypost/domain/errors';
 import { MAX_BULK_TASK_COUNT } from '@waypost/domain/limits';
 import type { Task, TaskFields } from '@waypost/domain/task';
-import { isClosedStatus, isReassignableStatus } from '@waypost/domain/task-status';
+import { isClosedStatus } from '@waypost/domain/task-status';
 import { getEndOfDate } from '@waypost/domain/time';
+import { isAssignable } from '@waypost/domain/user';
 import type { UserContext } from '../../context';
 import { buildCancellation, buildEdit, buildReplacement } from '../tasks/dispatch-changes';
 import { saveTaskChanges } from '../tasks/task-changes';
-import { isAssignable, loadTaskReferences } from '../tasks/task-references';
+import { loadTaskReferences } from '../tasks/task-references';
 import { allocateTaskNumbers, lockTasksByIds } from '../tasks/tasks.queries';
 import { listUsersByIds } from '../users/users.queries';
 import { getUser } from '../users/users.service';
@@ -79,8 +82,7 @@ async function saveUpdates(
 }
 
 function buildAssignmentUpdate(task: Task, assigneeId: string): TaskUpdate {
-  const needsReplacement = task.assigneeId !== assigneeId && !isReassignableStatus(task.status);
-  return { task, fields: { assigneeId }, needsReplacement };
+  return { task, fields: { assigneeId }, needsReplacement: isReplacedByAssignment(task, assigneeId) };
 }
 
 export async function assignTasks(
@@ -110,7 +112,6 @@ export async function transferOpenTasks(
   return saveUpdates(transaction, updates, []);
 }
 
-/** A visit that has started or failed stays on record under its own window, so it is replaced. */
 export async function rescheduleTasks(
   transaction: UserContext,
   request: BulkRescheduleRequest,
@@ -121,7 +122,7 @@ export async function rescheduleTasks(
 
   const updates = tasks.map((task): TaskUpdate => {
     const window = rescheduleWindow(task, request, transaction.company.timezone);
-    const needsReplacement = task.status === 'in_progress' || task.failedVisitAt !== null;
+    const needsReplacement = isReplacedByRescheduling(task);
     if (!needsReplacement) return { task, fields: window, needsReplacement };
     // The replacement is a draft if the assignee is no longer an active employee.
     const assigneeId = assignableUsers.find((user) => user.id === task.assigneeId)?.id ?? null;

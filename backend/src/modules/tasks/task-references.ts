@@ -1,6 +1,6 @@
 import { createNotFoundError, createValidationError } from '@waypost/domain/errors';
 import type { TaskFields } from '@waypost/domain/task';
-import type { User } from '@waypost/domain/user';
+import { isAssignable, type User } from '@waypost/domain/user';
 import type { CompanyScope } from '../../database/database';
 import { listCurrentTemplates } from '../forms/templates.queries';
 import { listUsersByIds } from '../users/users.queries';
@@ -9,10 +9,6 @@ import { listUsersByIds } from '../users/users.queries';
 export interface TaskReferences {
   getAssignee(assigneeId: string): User;
   getTemplateVersionId(templateId: string): string;
-}
-
-export function isAssignable(user: User): boolean {
-  return user.role === 'employee' && user.active;
 }
 
 /** Loads the references of any number of tasks with one query per kind. */

@@ -1,0 +1,90 @@
+import type { Task } from '@waypost/domain/task';
+import type { TaskSort } from '@waypost/domain/task-list';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner, ErrorState, sizes, spacing, useBottomInset } from '../../../components/ui';
+import { NoMatchesState } from './BoardEmptyStates';
+import type { SelectionAction } from './bulk-actions/selected-tasks';
+import { SelectionBar } from './bulk-actions/SelectionBar';
+import type { TaskSelection } from './bulk-actions/use-task-selection';
+import type { BoardFilterState } from './filters/use-board-filters';
+import { NewTaskButton } from './NewTaskButton';
+import { TableSkeleton } from './table/TableSkeleton';
+import { TaskTable } from './table/TaskTable';
+import { useTaskPages } from './use-task-pages';
+
+interface BoardContentProps {
+  filterState: BoardFilterState;
+  selection: TaskSelection;
+  onSelectionAction: (action: SelectionAction) => void;
+  /** Must have a stable identity, because every row receives it. */
+  onReschedule: (task: Task) => void;
+}
+
+/** The table in each of its states, with the actions that float over it. */
+export function BoardContent({
+  filterState,
+  selection,
+  onSelectionAction,
+  onReschedule,
+}: BoardContentProps): ReactNode {
+  const bottomInset = useBottomInset();
+  const [sort, setSort] = useState<TaskSort>({ sortBy: 'window', sortDirection: 'asc' });
+  const query = { ...filterState.taskFilters, ...sort };
+  const pages = useTaskPages(query);
+  const hasFailed = pages.error !== undefined;
+  const retry = (): void => void pages.refreshPages();
+
+  if (!pages.tasks) {
+    return hasFailed ? (
+      <ErrorState title="Couldn’t load the tasks" error={pages.error} onRetry={retry} />
+    ) : (
+      <TableSkeleton />
+    );
+  }
+  return (
+    <>
+      {hasFailed && (
+        <View style={styles.banner}>
+          <Banner
+            severity="warning"
+            title="This list may be out of date"
+            actionLabel="Retry"
+            onPress={retry}
+          />
+        </View>
+      )}
+      {pages.tasks.length === 0 ? (
+        <NoMatchesState filterState={filterState} />
+      ) : (
+        <TaskTable
+          pages={pages}
+          queryKey={JSON.stringify(query)}
+          selection={selection}
+          sort={sort}
+          bottomInset={bottomInset + sizes.control + spacing.xxl}
+          onSortChange={setSort}
+          onReschedule={onReschedule}
+        />
+      )}
+      <View style={[styles.floatingActions, { bottom: bottomInset + spacing.md }]}>
+        {selection.isActive ? (
+          <SelectionBar selectedCount={selection.tasks.length} onAction={onSelectionAction} />
+        ) : (
+          <NewTaskButton />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  floatingActions: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+});

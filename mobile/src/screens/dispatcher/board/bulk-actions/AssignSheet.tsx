@@ -1,0 +1,36 @@
+import { isReplacedByAssignment } from '@waypost/domain/bulk-actions';
+import { isAssignable, type User } from '@waypost/domain/user';
+import { useState, type ReactNode } from 'react';
+import { Banner } from '../../../../components/ui';
+import { formatCount, getFirstName } from '../../../../format/text';
+import { EmployeeOptions } from '../EmployeeOptions';
+import { BulkActionSheet } from './BulkActionSheet';
+import { listTaskVersions, summarizeTitles, type SelectionSheetProps } from './selected-tasks';
+
+export function AssignSheet({ tasks, ...callbacks }: SelectionSheetProps): ReactNode {
+  const [assignee, setAssignee] = useState<User | null>(null);
+  const replacedCount = tasks.filter((task) => isReplacedByAssignment(task, assignee?.id ?? null)).length;
+
+  return (
+    <BulkActionSheet
+      title={`Assign ${formatCount(tasks.length, 'task')}`}
+      subtitle={summarizeTitles(tasks)}
+      action={assignee && { type: 'assign', tasks: listTaskVersions(tasks), assigneeId: assignee.id }}
+      submitLabel={assignee ? `Assign to ${getFirstName(assignee.displayName)}` : 'Choose an employee'}
+      {...callbacks}
+    >
+      {replacedCount > 0 && (
+        <Banner
+          severity="info"
+          message={`${formatCount(replacedCount, 'task is', 'tasks are')} already accepted, and will be cancelled and created again for the new employee.`}
+        />
+      )}
+      <EmployeeOptions
+        isListed={isAssignable}
+        emptyMessage="There are no active employees. An admin can invite them from Team."
+        selectedId={assignee?.id}
+        onSelect={setAssignee}
+      />
+    </BulkActionSheet>
+  );
+}

@@ -1,0 +1,76 @@
+import { isAssignable, type User } from '@waypost/domain/user';
+import { useState, type ReactNode } from 'react';
+import { Banner, Column, SegmentedControl, Sheet, Text } from '../../../../components/ui';
+import { getFirstName } from '../../../../format/text';
+import { useFormatter } from '../../../../hooks/use-formatter';
+import { useNow } from '../../../../hooks/use-now';
+import { EmployeeOptions } from '../EmployeeOptions';
+import { BulkActionSheet, type BulkSheetCallbacks } from './BulkActionSheet';
+
+const SCOPE_OPTIONS = [
+  { value: false, label: 'Today and overdue' },
+  { value: true, label: 'All open tasks' },
+];
+
+function NewAssigneeSheet({
+  previousAssignee,
+  ...callbacks
+}: BulkSheetCallbacks & { previousAssignee: User }): ReactNode {
+  const today = useFormatter().getDate(useNow());
+  const [includesLaterDates, setIncludesLaterDates] = useState(false);
+  const [assignee, setAssignee] = useState<User | null>(null);
+  const endDate = includesLaterDates ? undefined : today;
+
+  return (
+    <BulkActionSheet
+      title={`Move ${getFirstName(previousAssignee.displayName)}’s tasks`}
+      subtitle="Both employees are told."
+      action={
+        assignee && {
+          type: 'transfer',
+          previousAssigneeId: previousAssignee.id,
+          assigneeId: assignee.id,
+          endDate,
+        }
+      }
+      submitLabel={assignee ? `Move to ${getFirstName(assignee.displayName)}` : 'Choose an employee'}
+      {...callbacks}
+    >
+      <SegmentedControl
+        label="Tasks to move"
+        segments={SCOPE_OPTIONS}
+        value={includesLaterDates}
+        onChange={setIncludesLaterDates}
+      />
+      <Banner
+        severity="info"
+        message="Accepted and started tasks are cancelled and created again for the new employee."
+      />
+      <Column gap="xs">
+        <Text variant="overline">Who takes over?</Text>
+        <EmployeeOptions
+          isListed={(user) => isAssignable(user) && user.id !== previousAssignee.id}
+          emptyMessage="There is no other active employee. An admin can invite one from Team."
+          selectedId={assignee?.id}
+          onSelect={setAssignee}
+        />
+      </Column>
+    </BulkActionSheet>
+  );
+}
+
+/** Moves one employee's open tasks to another, in two steps: from whom, then to whom. */
+export function TransferSheet(callbacks: BulkSheetCallbacks): ReactNode {
+  const [previousAssignee, setPreviousAssignee] = useState<User>();
+
+  if (previousAssignee) return <NewAssigneeSheet previousAssignee={previousAssignee} {...callbacks} />;
+  return (
+    <Sheet title="Move an employee’s tasks" subtitle="Who can’t do their tasks?" onClose={callbacks.onClose}>
+      <EmployeeOptions
+        isListed={(user) => user.openTaskCount > 0}
+        emptyMessage="Nobody has open tasks."
+        onSelect={setPreviousAssignee}
+      />
+    </Sheet>
+  );
+}

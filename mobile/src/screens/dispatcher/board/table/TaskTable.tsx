@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { Task } from '@waypost/domain/task';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { PullToRefresh } from '../../../../components/ui';
+import { useFormatter } from '../../../../hooks/use-formatter';
+import { useNow } from '../../../../hooks/use-now';
+import { useListUsersQuery } from '../../../../store/users-api';
+import type { TaskSelection } from '../bulk-actions/use-task-selection';
+import type { TaskPages } from '../use-task-pages';
+import { useTableLayout } from './table-layout';
+import { TableHeader, type SortProps } from './TableHeader';
+import { getTimingFlag } from './task-flags';
+import { TaskRow } from './TaskRow';
+
+interface TaskTableProps extends SortProps {
+  pages: TaskPages;
+  /** Identifies the filters and the sort order. When it changes, the list returns to its first row. */
+  queryKey: string;
+  selection: TaskSelection;
+  /** The height that floating controls cover at the bottom. */
+  bottomInset: number;
+  onReschedule: (task: Task) => void;
+}
+
+/** One virtualised list inside one horizontal scroll view, so that all rows and the header move together. */
+export function TaskTable({
+  pages,
+  queryKey,
+  selection,
+  bottomInset,
+  onReschedule,
+  ...sortProps
+}: TaskTableProps): ReactNode {
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const now = useNow();
+  const layout = useTableLayout();
+  const { data: users } = useListUsersQuery();
+  const usersById = useMemo(() => new Map(users?.map((user) => [user.id, user])), [users]);
+  const today = formatter.getDate(now);
+
+  const openTask = useCallback(
+    (task: Task) => navigation.navigate('TaskHistory', { taskId: task.id }),
+    [navigation],
+  );
+
+  // The native driver moves the pinned cells in the frame of the scroll, as it does for sticky headers.
+  const trackScrollOffset = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { x: layout.scrollOffset } } }], {
+        useNativeDriver: true,
+      }),
+    [layout.scrollOffset],
+  );
+
+  function renderRow({ item: task }: { item: Task }): ReactElement {
+    const assignee = task.assigneeId ? usersById.get(task.assigneeId) : undefined;
+    const date = formatter.getDate(task.windowStart);
+    return (
+      <TaskRow
+        task={task}
+        assigneeName={assignee?.displayName}
+        dateLabel={formatter.formatRelativeDate(date, now)}
+        isToday={date === today}
+        timingFlag={getTimingFlag(task, assignee, now)}
+        layout={layout}
+        isSelecting={selection.isActive}
+        isSelected={selection.isSelected(task)}
+        onOpen={openTask}
+        onToggle={selection.toggleTask}
+        onReschedule={onReschedule}
+      />
+    );
+  }
+
+  return (
+    <Animated.ScrollView
+      horizontal
+      bounces={false}
+      overScrollMode="never"
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={1}
+      onScroll={trackScrollOffset}
+      style={styles.scrollView}
+    >
+      <View style={{ width: layout.tableWidth }}>
+        <TableHeader layout={layout} isUpdating={pages.isUpdating} {...sortProps} />
+        <FlashList
+          key={queryKey}
+          data={pages.tasks}
+          keyExtractor={(task) => task.id}
+          renderItem={renderRow}
+          onEndReached={pages.loadNextPage}
+          onEndReachedThreshold={3}
+          // Keeping the position would hide a new first row above the top edge.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          refreshControl={<PullToRefresh onRefresh={pages.refreshPages} />}
+          contentContainerStyle={{ paddingBottom: bottomInset }}
+        />
+      </View>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ scrollView: { flex: 1 } });

@@ -1,0 +1,27 @@
+import type { TaskCounts, TaskFilters, TaskListResponse, TaskSort } from '@waypost/domain/task-list';
+import type { ApiRequest } from '../api/api-client';
+import { serverApi } from './server-api';
+
+const PAGE_SIZE = 100;
+
+type TaskQuery = TaskFilters & Partial<TaskSort>;
+
+export function buildTaskListRequest(query: TaskQuery, cursor: string | null, limit: number): ApiRequest {
+  return { url: '/tasks', params: { ...query, status: query.status?.join(), cursor, limit } };
+}
+
+const taskListApi = serverApi.injectEndpoints({
+  endpoints: (build) => ({
+    listTaskPages: build.infiniteQuery<TaskListResponse, TaskQuery, string | null>({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      query: ({ queryArg, pageParam }) => buildTaskListRequest(queryArg, pageParam, PAGE_SIZE),
+      providesTags: ['TaskList'],
+    }),
+    getTaskCounts: build.query<TaskCounts, void>({
+      query: () => ({ url: '/task-counts' }),
+      providesTags: ['TaskList'],
+    }),
+  }),
+});
+
+export const { useListTaskPagesInfiniteQuery, useGetTaskCountsQuery } = taskListApi;
