@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import path from 'node:path';
 import { SOCKET_PATH } from '@waypost/domain/socket-frames';
+import { requireInNode } from './require-in-node';
 
-// Node's own loader, because Jest's React Native presets resolve `ws` to its browser stub.
-const { createRequire } = process.getBuiltinModule('node:module');
-export const NodeWebSocket = createRequire(path.resolve('package.json'))('ws');
+export const NodeWebSocket = requireInNode('ws');
 
 /** Opens a socket without authenticating. `options` are those of the `ws` client. */
 export async function openTestSocket(serverUrl: string, options = {}) {
