@@ -82,8 +82,8 @@ export function isWithinShift(startedAt: string | null, at: string): boolean {
   return startedAt !== null && startedAt <= at && at < getShiftExpiry(startedAt);
 }
 
-export function isShiftExpired(startedAt: string, now: string): boolean {
-  return now >= getShiftExpiry(startedAt);
+export function isShiftOpen(startedAt: string | null, now: Date | string): boolean {
+  return startedAt !== null && new Date(now).toISOString() < getShiftExpiry(startedAt);
 }
 
 type TrackedUser = Pick<User, 'id' | 'lastLat' | 'lastLng' | 'lastFixAt' | 'lastBattery'>;

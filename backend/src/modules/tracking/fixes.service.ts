@@ -2,7 +2,7 @@ import { normalizeAccuracyM } from '@waypost/domain/check-in';
 import type { Point } from '@waypost/domain/geo';
 import { DAY_MS, MINUTE_MS } from '@waypost/domain/time';
 import {
-  isShiftExpired,
+  isShiftOpen,
   normalizeBattery,
   type FixBatchResponse,
   type LocationFix,
@@ -43,6 +43,6 @@ export async function recordFixes(context: UserContext, fixes: LocationFix[]): P
   return {
     storedCount,
     discardedCount: fixes.length - storedCount,
-    shiftOn: user.shiftStartedAt !== null && !isShiftExpired(user.shiftStartedAt, now),
+    shiftOn: isShiftOpen(user.shiftStartedAt, now),
   };
 }

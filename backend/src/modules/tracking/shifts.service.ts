@@ -1,4 +1,4 @@
-import { isShiftExpired, isWithinShift, type ShiftChange } from '@waypost/domain/tracking';
+import { isShiftOpen, isWithinShift, type ShiftChange } from '@waypost/domain/tracking';
 import type { UserContext } from '../../context';
 import { publishEvents } from '../../realtime/server-events';
 import { lockOpenShiftStart, truncateShifts, updateOpenShiftStart, upsertShift } from './shifts.queries';
@@ -21,7 +21,7 @@ async function startShift(transaction: UserContext, startedAt: string): Promise<
   await truncateShifts(transaction, user.id, now);
   await upsertShift(transaction, user.id, startedAt);
   // A shift that was started offline can have expired by now. Its interval still admits its fixes.
-  await setOpenShift(transaction, user.id, isShiftExpired(startedAt, now) ? null : startedAt);
+  await setOpenShift(transaction, user.id, isShiftOpen(startedAt, now) ? startedAt : null);
 }
 
 export async function endShift(
