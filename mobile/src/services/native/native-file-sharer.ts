@@ -1,0 +1,27 @@
+import { sanitizeFileName } from '@waypost/domain/media';
+import { Directory, File, Paths } from 'expo-file-system';
+import * as Sharing from 'expo-sharing';
+import type { FileSharer, SharedFileSource } from '../file-sharer';
+
+export function getSharingDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
+async function writeSource(source: SharedFileSource, file: File): Promise<void> {
+  if (source.type === 'download') await File.downloadFileAsync(source.url, file, { headers: source.headers });
+  else if (source.type === 'local') await new File(source.uri).copy(file);
+  else await file.write(source.content);
+}
+
+export const nativeFileSharer: FileSharer = {
+  async shareFile({ fileName, mime, source }) {
+    const directory = getSharingDirectory();
+    directory.create({ idempotent: true });
+    // The file stays afterwards, because the receiving app can read it after the sheet has closed.
+    const file = new File(directory, sanitizeFileName(fileName));
+    if (file.exists) file.delete();
+
+    await writeSource(source, file);
+    await Sharing.shareAsync(file.uri, { mimeType: mime });
+  },
+};
