@@ -8,6 +8,8 @@ const ASYNC_STORAGE_SIZE_MB = 200;
 const environment = process.env as Record<string, string | undefined>;
 const { API_URL, EAS_BUILD_PROFILE, EAS_PROJECT_ID, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } =
   environment;
+const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = environment;
+const hasFirebase = Boolean(GOOGLE_SERVICES_JSON) || Boolean(GOOGLE_SERVICES_PLIST);
 
 if (EAS_BUILD_PROFILE === 'production' && !API_URL?.startsWith('https://')) {
   throw new Error(`API_URL must be an https:// URL in a production build, received ${String(API_URL)}`);
@@ -25,6 +27,17 @@ const withLargerAsyncStorage: ConfigPlugin = (config) =>
     return gradleConfig;
   });
 
+// The Google Maps pod needs static frameworks, which Firebase supports only without Swift Package Manager.
+const FIREBASE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  './plugins/with-firebase-configure',
+];
+const FIREBASE_IOS_BUILD_PROPERTIES = {
+  useFrameworks: 'static',
+  forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics', 'react-native-maps'],
+};
+
 const config: ExpoConfig = {
   name: 'Waypost',
   slug: 'waypost',
@@ -35,9 +48,14 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   backgroundColor: BACKGROUND_COLOR,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    googleServicesFile: GOOGLE_SERVICES_PLIST,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: GOOGLE_SERVICES_JSON,
     allowBackup: false,
     predictiveBackGestureEnabled: false,
     adaptiveIcon: {
@@ -83,7 +101,14 @@ const config: ExpoConfig = {
       'react-native-maps',
       { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
     ],
-    ['expo-build-properties', { android: { usesCleartextTraffic: API_URL?.startsWith('http://') ?? false } }],
+    [
+      'expo-build-properties',
+      {
+        android: { usesCleartextTraffic: API_URL?.startsWith('http://') ?? false },
+        ios: hasFirebase ? FIREBASE_IOS_BUILD_PROPERTIES : {},
+      },
+    ],
+    ...(hasFirebase ? FIREBASE_PLUGINS : []),
   ],
   extra: {
     apiUrl: API_URL?.replace(/\/$/, ''),
