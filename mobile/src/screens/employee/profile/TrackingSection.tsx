@@ -77,7 +77,7 @@ export function TrackingSection(): ReactNode {
   return (
     <Column>
       <SectionHeader title="Location" trailing={<Chip isPlain {...STATUS_CHIPS[status]} />} />
-      {status === 'stale' ? <InterruptionBanner /> : <LocationBanner />}
+      {status === 'stale' ? <InterruptionBanner onPress={openSettings.run} /> : <LocationBanner />}
       <ListCard>
         <ListRow
           leading={<IconTile name="locate" />}
