@@ -4,7 +4,7 @@ import type { Role } from '@waypost/domain/user';
 import { selectUser } from '../account-slice';
 import type { RootState } from '../root-reducer';
 import type { ChatState, StoredThread } from './chat-slice';
-import { compareByRecency } from './message-sequence';
+import { compareByRecency, hasMissingMessages } from './message-sequence';
 
 export interface ThreadSummary extends StoredThread {
   lastMessage: Message | undefined;
@@ -32,9 +32,12 @@ export function selectReadSequenceNumber(state: RootState, threadId: string, rea
   return state.chat.readSequenceNumbers[readerRole][threadId] ?? 0;
 }
 
-export function selectIsMessageRead(state: RootState, message: Message): boolean {
-  const readerRole = getSenderRole(message) === 'employee' ? 'dispatcher' : 'employee';
-  return message.sequenceNumber <= selectReadSequenceNumber(state, message.threadId, readerRole);
+/** That of the other side's last message, or 0 while the phone lacks messages that the user has not seen. */
+export function selectReadableSequenceNumber(state: RootState, threadId: string): number {
+  const messages = selectMessages(state, threadId);
+  if (hasMissingMessages(messages)) return 0;
+  const { role } = selectUser(state);
+  return messages.findLast((message) => getSenderRole(message) !== role)?.sequenceNumber ?? 0;
 }
 
 export function selectAreThreadsLoaded(state: RootState): boolean {

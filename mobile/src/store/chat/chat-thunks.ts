@@ -1,10 +1,4 @@
-import {
-  MESSAGE_PAGE_SIZE,
-  type MessageListQuery,
-  type MessageListResponse,
-  type Thread,
-  type ThreadListResponse,
-} from '@waypost/domain/chat';
+import type { MessageListQuery, MessageListResponse, Thread, ThreadListResponse } from '@waypost/domain/chat';
 import { MAX_PAGE_SIZE } from '@waypost/domain/limits';
 import { convertToFailure } from '../../api/request-errors';
 import { selectUser } from '../account-slice';
@@ -12,7 +6,7 @@ import type { AppThunk } from '../create-store';
 import { selectMessages, selectReadSequenceNumber } from './chat-selectors';
 import { messagesReceived, threadRead, threadsReceived } from './chat-slice';
 import { threadListFailed, threadListRequested } from './chat-status-slice';
-import { findFirstGap, hasOlderMessages } from './message-sequence';
+import { findFirstGap, hasMissingMessages, hasOlderMessages } from './message-sequence';
 
 /** The most recent threads are kept readable offline without having been opened. */
 const PREFETCHED_THREAD_COUNT = 10;
@@ -45,7 +39,7 @@ export function fetchMissingMessages(threadId: string): AppThunk {
     if (gap) {
       const fetchedCount = await dispatch(fetchMessages(threadId, { ...gap, limit: MAX_PAGE_SIZE }));
       if (fetchedCount > 0) await dispatch(fetchMissingMessages(threadId));
-    } else if (messages.length < MESSAGE_PAGE_SIZE) {
+    } else if (hasMissingMessages(messages)) {
       await dispatch(fetchOlderMessages(threadId));
     }
   };

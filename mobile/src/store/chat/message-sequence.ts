@@ -1,5 +1,5 @@
 // Operations on the messages that the phone holds of one thread: sorted by sequenceNumber, possibly with gaps.
-import type { Message } from '@waypost/domain/chat';
+import { MESSAGE_PAGE_SIZE, type Message } from '@waypost/domain/chat';
 
 interface SequenceGap {
   afterSequenceNumber: number;
@@ -29,6 +29,13 @@ export function findFirstGap(messages: Message[]): SequenceGap | null {
 
 export function hasOlderMessages([oldestMessage]: Message[]): boolean {
   return oldestMessage !== undefined && oldestMessage.sequenceNumber > 1;
+}
+
+/** Whether there is a gap, or less than a page although the thread is longer. */
+export function hasMissingMessages(messages: Message[]): boolean {
+  return (
+    findFirstGap(messages) !== null || (messages.length < MESSAGE_PAGE_SIZE && hasOlderMessages(messages))
+  );
 }
 
 /** Sorts the newest message first, and a missing message last. */
