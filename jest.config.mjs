@@ -26,6 +26,8 @@ function createProject(platform) {
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
     ],
     clearMocks: true,
+    // React Native's timers read globals after a test file has ended.
+    testEnvironmentOptions: { customExportConditions: ['react-native'], globalsCleanup: 'off' },
   };
 }
 

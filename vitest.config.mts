@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{domain,backend}/src/**/*.test.ts', 'tests/{api,sync}/**/*.test.ts'],
+    include: ['{domain,backend}/src/**/*.test.ts', 'tests/{api,build,sync}/**/*.test.ts'],
     // Each worker opens a connection pool; 4 workers stay below PostgreSQL's default max_connections.
     maxWorkers: 4,
     testTimeout: 120_000,

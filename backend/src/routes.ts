@@ -7,6 +7,7 @@ import { dayPlanRoutes } from './modules/day-plans/day-plans.routes';
 import { formRoutes } from './modules/forms/forms.routes';
 import { geocodingRoutes } from './modules/geocoding/geocoding.routes';
 import { healthRoutes } from './modules/health/health.routes';
+import { liveMapRoutes } from './modules/live-map/live-map.routes';
 import { mediaRoutes } from './modules/media/media.routes';
 import { pushRoutes } from './modules/push/push.routes';
 import { reportRoutes } from './modules/reports/reports.routes';
@@ -28,6 +29,7 @@ export const routes: Route[] = [
   ...formRoutes,
   ...geocodingRoutes,
   ...healthRoutes,
+  ...liveMapRoutes,
   ...mediaRoutes,
   ...pushRoutes,
   ...reportRoutes,

@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { runInThisContext } from 'node:vm';
-import { FakeDevice } from '@waypost/preview/src/fake-device';
-import { createFakeDeviceServices } from '@waypost/preview/src/fake-device-services';
+import { FakeDevice } from '@waypost/preview/fake-device';
+import { createFakeDeviceServices } from '@waypost/preview/fake-device-services';
 import { FakeClock } from './fake-clock';
 import { FakeMediaPicker, InMemoryFileStore, RecordingFileSharer } from './fake-file-services';
 import { InMemoryStorage } from './in-memory-storage';
+import { requireInNode } from './require-in-node';
+import { NodeWebSocket } from './test-socket';
 
-// Node's own loader, because Jest's native presets resolve the browser builds of these packages.
-const nodeProcess = runInThisContext('process');
-const requireInNode = nodeProcess.getBuiltinModule('node:module').createRequire(`${process.cwd()}/`);
 const axios = requireInNode('axios');
 
 /** The services of a phone without React. Reusing them for a second session simulates an app restart. */
@@ -18,6 +16,7 @@ export function createTestPhone(apiUrl: string, { deviceSettings = {}, ...servic
   const services = createFakeDeviceServices(device, {
     apiUrl,
     httpClient: axios.create({ proxy: false }),
+    createSocket: (url) => new NodeWebSocket(url),
     storage: new InMemoryStorage(),
     secureStorage: new InMemoryStorage(),
     deviceClock: new FakeClock(),

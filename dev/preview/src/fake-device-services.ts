@@ -1,6 +1,10 @@
 import { systemClock } from '@waypost/domain/time';
 import type { DeviceServices } from '@waypost/mobile/services/services';
+import { startSystemTimer } from '@waypost/mobile/services/timer';
+import { addShiftTracker } from '@waypost/mobile/tracking/shift-tracker';
 import type { FakeDevice } from './fake-device';
+import { FakeLocationService } from './fake-location-service';
+import { createFakeSocketFactory } from './fake-socket-factory';
 
 export const SETTINGS_URL = 'app-settings:';
 
@@ -9,6 +13,7 @@ type HostServices = Pick<
   DeviceServices,
   | 'apiUrl'
   | 'httpClient'
+  | 'createSocket'
   | 'storage'
   | 'secureStorage'
   | 'createId'
@@ -34,11 +39,16 @@ export function createFakeDeviceServices(
     return Promise.resolve();
   }
 
-  return {
+  return addShiftTracker({
     deviceClock: systemClock,
+    startTimer: startSystemTimer,
     isOnline: device.isOnline,
     isForeground: device.isForeground,
     linking: { openUrl: recordOpenedUrl, openSettings: () => recordOpenedUrl(SETTINGS_URL) },
+    notifications: device.notifications,
+    location:
+      hostServices.location ?? new FakeLocationService(device, hostServices.deviceClock ?? systemClock),
     ...hostServices,
-  };
+    createSocket: createFakeSocketFactory(device.isOnline, hostServices.createSocket),
+  });
 }

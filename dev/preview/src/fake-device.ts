@@ -1,6 +1,7 @@
 import type { Point } from '@waypost/domain/geo';
 import type { LocationAccess } from '@waypost/mobile/services/location-service';
 import { ObservableValue } from '@waypost/mobile/services/observable-value';
+import { FakeNotificationService } from './fake-notification-service';
 
 export interface DeviceSettings {
   isOffline: boolean;
@@ -9,6 +10,8 @@ export interface DeviceSettings {
   accuracyM: number | null;
   locationAccess: LocationAccess;
   isCameraAllowed: boolean;
+  /** Read once, at start-up. */
+  hasMapsKey: boolean;
 }
 
 export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
@@ -17,6 +20,7 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   accuracyM: 12,
   locationAccess: 'granted',
   isCameraAllowed: true,
+  hasMapsKey: true,
 };
 
 /** The simulated phone. The fake services read it, and the dev panel and the tests change it. */
@@ -24,6 +28,7 @@ export class FakeDevice {
   readonly settings: ObservableValue<DeviceSettings>;
   readonly isOnline: ObservableValue<boolean>;
   readonly isForeground = new ObservableValue(true);
+  readonly notifications = new FakeNotificationService();
   /** What the app has asked other apps to open. */
   readonly openedUrls: string[] = [];
 
@@ -34,6 +39,12 @@ export class FakeDevice {
   }
 
   updateSettings(changes: Partial<DeviceSettings>): void {
-    this.settings.setValue({ ...this.settings.getValue(), ...changes });
+    const previousSettings = this.settings.getValue();
+    this.settings.setValue({ ...previousSettings, ...changes });
+    if (this.settings.getValue().locationAccess !== previousSettings.locationAccess) {
+      // A user changes a permission in Settings, and then returns to the app.
+      this.isForeground.setValue(false);
+      this.isForeground.setValue(true);
+    }
   }
 }

@@ -23,6 +23,8 @@ export type ApiRequest = Omit<AxiosRequestConfig, 'headers'> & {
   headers?: Record<string, string>;
 };
 
+type HttpServices = Pick<DeviceServices, 'apiUrl' | 'httpClient' | 'deviceClock'>;
+
 interface ApiClientOptions {
   token?: string;
   clock?: ServerClock;
@@ -32,10 +34,10 @@ interface ApiClientOptions {
 }
 
 export class ApiClient {
-  private readonly services: DeviceServices;
+  private readonly services: HttpServices;
   private readonly options: ApiClientOptions;
 
-  constructor(services: DeviceServices, options: ApiClientOptions = {}) {
+  constructor(services: HttpServices, options: ApiClientOptions = {}) {
     this.services = services;
     this.options = options;
   }

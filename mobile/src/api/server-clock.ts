@@ -6,12 +6,14 @@ const OFFSET_STORAGE_KEY = 'clockOffsetMs';
 const TOLERANCE_MS = SECOND_MS;
 const MAX_ROUND_TRIP_MS = 5 * SECOND_MS;
 
+type ClockServices = Pick<DeviceServices, 'deviceClock' | 'storage' | 'crashReporter'>;
+
 /** The phone's clock, corrected by its last measured offset from the server's. */
 export class ServerClock implements Clock {
   readonly offsetMs: ObservableValue<number>;
-  private readonly services: DeviceServices;
+  private readonly services: ClockServices;
 
-  constructor(services: DeviceServices, offsetMs: number) {
+  constructor(services: ClockServices, offsetMs: number) {
     this.services = services;
     this.offsetMs = new ObservableValue(offsetMs);
   }
@@ -35,6 +37,6 @@ export class ServerClock implements Clock {
   }
 }
 
-export async function loadServerClock(services: DeviceServices): Promise<ServerClock> {
+export async function loadServerClock(services: ClockServices): Promise<ServerClock> {
   return new ServerClock(services, Number(await services.storage.getItem(OFFSET_STORAGE_KEY)));
 }

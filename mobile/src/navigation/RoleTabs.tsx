@@ -8,12 +8,15 @@ import { EmployeeChatScreen } from '../screens/chat/EmployeeChatScreen';
 import { BoardScreen } from '../screens/dispatcher/board/BoardScreen';
 import { LiveMapScreen } from '../screens/dispatcher/live-map/LiveMapScreen';
 import { ReportsScreen } from '../screens/dispatcher/reports/ReportsScreen';
-import { EmployeeMapScreen } from '../screens/employee/EmployeeMapScreen';
-import { ProfileScreen } from '../screens/employee/ProfileScreen';
+import { EmployeeMapScreen } from '../screens/employee/map/EmployeeMapScreen';
+import { LocationConsentGate } from '../screens/employee/location-consent/LocationConsentGate';
+import { ProfileScreen } from '../screens/employee/profile/ProfileScreen';
 import { TasksScreen } from '../screens/employee/TasksScreen';
 import { selectUser } from '../store/account-slice';
+import { selectUnreadMessageCount } from '../store/chat/chat-selectors';
 import { useAppSelector } from '../store/hooks';
 import type { DispatcherTabParams, EmployeeTabParams } from './routes';
+import { useNotificationTaps } from './use-notification-taps';
 
 const TAB_ICONS: Record<keyof (EmployeeTabParams & DispatcherTabParams), TabIcons> = {
   Tasks: { focused: 'list', unfocused: 'list-outline' },
@@ -35,23 +38,33 @@ const EmployeeTab = createBottomTabNavigator<EmployeeTabParams>();
 const DispatcherTab = createBottomTabNavigator<DispatcherTabParams>();
 
 export function EmployeeTabs(): ReactNode {
+  useNotificationTaps('employee');
+  const unreadCount = useAppSelector(selectUnreadMessageCount);
   return (
-    <EmployeeTab.Navigator {...NAVIGATOR_PROPS}>
-      <EmployeeTab.Screen name="Tasks" component={TasksScreen} />
-      <EmployeeTab.Screen name="Map" component={EmployeeMapScreen} />
-      <EmployeeTab.Screen name="Chat" component={EmployeeChatScreen} />
-      <EmployeeTab.Screen name="Profile" component={ProfileScreen} />
-    </EmployeeTab.Navigator>
+    <LocationConsentGate>
+      <EmployeeTab.Navigator {...NAVIGATOR_PROPS}>
+        <EmployeeTab.Screen name="Tasks" component={TasksScreen} />
+        <EmployeeTab.Screen name="Map" component={EmployeeMapScreen} />
+        <EmployeeTab.Screen
+          name="Chat"
+          component={EmployeeChatScreen}
+          options={{ tabBarBadge: unreadCount }}
+        />
+        <EmployeeTab.Screen name="Profile" component={ProfileScreen} />
+      </EmployeeTab.Navigator>
+    </LocationConsentGate>
   );
 }
 
 export function DispatcherTabs(): ReactNode {
+  useNotificationTaps('dispatcher');
+  const unreadCount = useAppSelector(selectUnreadMessageCount);
   const isAdmin = useAppSelector((state) => selectUser(state).isAdmin);
   return (
     <DispatcherTab.Navigator {...NAVIGATOR_PROPS}>
       <DispatcherTab.Screen name="Board" component={BoardScreen} />
-      <DispatcherTab.Screen name="Map" component={LiveMapScreen} />
-      <DispatcherTab.Screen name="Chat" component={ChatListScreen} />
+      <DispatcherTab.Screen name="Map" component={LiveMapScreen} options={{ freezeOnBlur: true }} />
+      <DispatcherTab.Screen name="Chat" component={ChatListScreen} options={{ tabBarBadge: unreadCount }} />
       <DispatcherTab.Screen name="Reports" component={ReportsScreen} />
       {isAdmin && <DispatcherTab.Screen name="Team" component={TeamScreen} />}
       {isAdmin && <DispatcherTab.Screen name="Templates" component={TemplatesScreen} />}

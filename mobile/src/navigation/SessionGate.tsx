@@ -2,6 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
+import { ErrorBoundary } from '../components/layout/ErrorBoundary';
 import { Screen, useTheme } from '../components/ui';
 import { OverlayProvider } from '../components/ui/overlay/OverlayProvider';
 import { useObservable } from '../hooks/use-observable';
@@ -49,10 +50,12 @@ export function SessionGate(): ReactNode {
   return (
     <SessionManagerContext value={sessionManager}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      {/* The key closes the dialogs and toasts of a session that has ended. */}
-      <OverlayProvider key={state.status}>
-        <SessionContent state={state} />
-      </OverlayProvider>
+      <ErrorBoundary crashReporter={services.crashReporter}>
+        {/* The key closes the dialogs and toasts of a session that has ended. */}
+        <OverlayProvider key={state.status}>
+          <SessionContent state={state} />
+        </OverlayProvider>
+      </ErrorBoundary>
     </SessionManagerContext>
   );
 }

@@ -1,12 +1,17 @@
 import type { Clock } from '@waypost/domain/time';
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
+import type { ShiftTracker } from '../tracking/shift-tracker';
 import type { CrashReporter } from './crash-reporter';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { FileSharer } from './file-sharer';
 import type { FileStore } from './file-store';
+import type { LocationService } from './location-service';
+import type { MapComponents } from './map-components';
 import type { MediaPicker } from './media-picker';
+import type { NotificationService } from './notification-service';
 import type { ReadonlyObservable } from './observable-value';
+import type { StartTimer } from './timer';
 
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -34,10 +39,12 @@ export interface LinkingService {
 export interface DeviceServices {
   apiUrl: string;
   httpClient: AxiosInstance;
+  createSocket: (url: string) => WebSocket;
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   /** The phone's own clock. Record times with the session's clock, which corrects this one. */
   deviceClock: Clock;
+  startTimer: StartTimer;
   createId: () => string;
   locale: DeviceLocale;
   /** A hint for retries and badges. Requests are attempted whatever it says. */
@@ -48,9 +55,14 @@ export interface DeviceServices {
   mediaPicker: MediaPicker;
   fileStore: FileStore;
   fileSharer: FileSharer;
+  notifications: NotificationService;
+  location: LocationService;
+  shiftTracker: ShiftTracker;
 }
 
 /** What an entry point hands to App. */
 export interface Services extends DeviceServices {
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Null in a build without a Google Maps key. */
+  mapComponents: MapComponents | null;
 }

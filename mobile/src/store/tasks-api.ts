@@ -1,5 +1,5 @@
-import type { CreateTaskRequest, EditTaskRequest, StatusRequest } from '@waypost/domain/task-requests';
-import type { TaskActionResponse, TaskDetail, TaskResponse } from '@waypost/domain/task-responses';
+import type { CreateTaskRequest, EditTaskRequest } from '@waypost/domain/task-requests';
+import type { TaskDetail, TaskResponse } from '@waypost/domain/task-responses';
 import { listTaskTags, serverApi } from './server-api';
 
 interface TaskTarget {
@@ -33,24 +33,8 @@ export const tasksApi = serverApi.injectEndpoints({
       query: ({ taskId, ...data }) => ({ method: 'POST', url: `/tasks/${taskId}/replacement`, data }),
       invalidatesTags: listWriteTags,
     }),
-    cancelTask: build.mutation<
-      TaskActionResponse,
-      TaskTarget & Pick<StatusRequest, 'clientId' | 'version' | 'text'>
-    >({
-      query: ({ taskId, ...data }) => ({
-        method: 'POST',
-        url: `/tasks/${taskId}/status`,
-        data: { ...data, status: 'cancelled' },
-      }),
-      invalidatesTags: listWriteTags,
-    }),
   }),
 });
 
-export const {
-  useGetTaskDetailQuery,
-  useCreateTaskMutation,
-  useEditTaskMutation,
-  useReplaceTaskMutation,
-  useCancelTaskMutation,
-} = tasksApi;
+export const { useGetTaskDetailQuery, useCreateTaskMutation, useEditTaskMutation, useReplaceTaskMutation } =
+  tasksApi;

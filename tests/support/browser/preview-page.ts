@@ -1,5 +1,6 @@
 import { saveStoredSession } from '@waypost/mobile/session/stored-session';
-import { DEVICE_SETTINGS_STORAGE_KEY } from '@waypost/preview/src/browser-device';
+import { markConsentAnswered } from '@waypost/mobile/tracking/location-consent';
+import { DEVICE_SETTINGS_STORAGE_KEY } from '@waypost/preview/browser-device';
 import { requireSuccess } from '../api-client';
 import { InMemoryStorage } from '../in-memory-storage';
 
@@ -9,6 +10,7 @@ export async function buildStorageState(user, { deviceSettings = {}, storedValue
   if (user) {
     const account = await requireSuccess(user.api.get('/me'));
     await saveStoredSession({ storage, secureStorage: storage }, { token: user.token, ...account });
+    await markConsentAnswered(storage, user.id);
   }
   await storage.setItem(DEVICE_SETTINGS_STORAGE_KEY, JSON.stringify(deviceSettings));
   const localStorage = [...storage.values, ...Object.entries(storedValues)].map(([name, value]) => ({

@@ -1,6 +1,7 @@
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '@waypost/mobile/App';
 import { saveStoredSession } from '@waypost/mobile/session/stored-session';
+import { markConsentAnswered } from '@waypost/mobile/tracking/location-consent';
 import { View } from 'react-native';
 import { createApiClient, requireSuccess } from '../api-client';
 import { createTestPhone } from '../test-phone';
@@ -31,12 +32,22 @@ function createFakeView(testID: string) {
 /** Renders the whole app against the real backend, signed in as `user` unless that is null. */
 export async function renderApp(user, phoneOptions = {}) {
   const phone = createTestPhone(SERVER_URL, phoneOptions);
-  if (user)
+  if (user) {
     await saveStoredSession(phone.services, {
       token: user.token,
       ...(await requireSuccess(user.api.get('/me'))),
     });
-  await render(<App services={{ DateTimePicker: createFakeView('date-time-picker'), ...phone.services }} />);
+    await markConsentAnswered(phone.services.storage, user.id);
+  }
+  await render(
+    <App
+      services={{
+        DateTimePicker: createFakeView('date-time-picker'),
+        mapComponents: null,
+        ...phone.services,
+      }}
+    />,
+  );
   return phone;
 }
 

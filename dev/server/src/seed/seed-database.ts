@@ -11,7 +11,10 @@ import {
   type DemoTeam,
 } from './seed-accounts';
 import { seedAddresses } from './seed-addresses';
+import { seedChats } from './seed-chats';
+import { seedTemplates } from './seed-forms';
 import { seedTasks } from './seed-tasks';
+import { seedOpenShifts, seedPastShifts } from './seed-tracking';
 import { listPastScenarios, listTodayScenarios, listTomorrowScenarios } from './task-scenarios';
 
 async function findDemoTeam({ database }: ServerContext): Promise<DemoTeam | null> {
@@ -29,12 +32,21 @@ async function isTodaySeeded({ database, clock }: ServerContext, { company }: De
 }
 
 async function seedHistory(context: ServerContext, team: DemoTeam): Promise<void> {
-  await seedTasks(context, team, listPastScenarios(context.clock.getNow(), team.company.timezone));
+  await seedAddresses(context.pool);
+  await seedTemplates({ ...context, company: team.company });
+  await seedChats(context, team);
+  const tasks = await seedTasks(
+    context,
+    team,
+    listPastScenarios(context.clock.getNow(), team.company.timezone),
+  );
+  await seedPastShifts(context, team, tasks);
 }
 
 async function seedToday(context: ServerContext, team: DemoTeam): Promise<void> {
   const now = context.clock.getNow();
-  await seedTasks(context, team, listTodayScenarios(now, team.company.timezone));
+  const tasks = await seedTasks(context, team, listTodayScenarios(now, team.company.timezone));
+  await seedOpenShifts(context, team, tasks);
   await seedTasks(context, team, listTomorrowScenarios(now, team.company.timezone));
 }
 
@@ -48,13 +60,10 @@ export async function seedDatabase(context: ServerContext): Promise<DemoTeam | n
   if (companies.some(({ name }) => !seedNames.includes(name))) return null;
 
   const isEmpty = companies.length === 0;
-  if (isEmpty) await seedAddresses(context.pool);
-  return runInTransaction(context, async (transaction) => {
-    if (isEmpty) await seedAccounts(transaction.database);
-    const team = await findDemoTeam(transaction);
-    if (!team) return null;
-    if (isEmpty) await seedHistory(transaction, team);
-    if (!(await isTodaySeeded(transaction, team))) await seedToday(transaction, team);
-    return team;
-  });
+  if (isEmpty) await runInTransaction(context, ({ database }) => seedAccounts(database));
+  const team = await findDemoTeam(context);
+  if (!team) return null;
+  if (isEmpty) await seedHistory(context, team);
+  if (!(await isTodaySeeded(context, team))) await seedToday(context, team);
+  return team;
 }

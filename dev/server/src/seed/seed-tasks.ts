@@ -8,10 +8,14 @@ import type { NewTaskFields, Task } from '@waypost/domain/task';
 import type { TaskStatus } from '@waypost/domain/task-status';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@waypost/domain/time';
 import rrad from 'rrad/addresses-us-all.min.json' with { type: 'json' };
+import { isAssignable } from '@waypost/domain/user';
 import { buildUserContext, type DemoTeam } from './seed-accounts';
+import { findTemplateId, seedFormResponse } from './seed-forms';
+import { seedPhotos } from './seed-photos';
+import type { PictureName } from './site-pictures';
 import { getCyclicItem, type TaskScenario } from './task-scenarios';
 
-const CITY_CENTER = { lat: 38.9072, lng: -77.0369 };
+export const CITY_CENTER = { lat: 38.9072, lng: -77.0369 };
 const SERVICE_RADIUS_M = 3500;
 const ADDRESSES = rrad.addresses.filter(
   ({ coordinates }) => calculateDistanceM(coordinates, CITY_CENTER) < SERVICE_RADIUS_M,
@@ -56,23 +60,22 @@ async function setStatus(
   task: Task,
   status: TaskStatus,
   text?: string | null,
+  pictures?: PictureName[],
 ): Promise<Task> {
-  const request = { clientId: randomUUID(), version: task.version, status, text, mediaIds: [] };
+  const mediaIds = await seedPhotos(context, pictures);
+  const request = { clientId: randomUUID(), version: task.version, status, text, mediaIds };
   return (await changeTaskStatus(context, task.id, request)).task;
 }
 
-async function checkInAtTask(
-  context: UserContext,
-  task: Task,
-  { distanceM = 22, accuracyM = 9 }: TaskScenario['checkIn'] = {},
-): Promise<Task> {
+async function checkInAtTask(context: UserContext, task: Task, scenario: TaskScenario): Promise<Task> {
+  const { distanceM = 22, accuracyM = 9 } = scenario.checkIn ?? {};
   const position = { ...offsetPoint(task, 0, -distanceM), accuracyM, isMocked: false };
   const request = {
     clientId: randomUUID(),
     version: task.version,
     ...position,
     at: context.now,
-    mediaIds: [],
+    mediaIds: await seedPhotos(context, scenario.checkInPictures),
   };
   return (await createCheckIn(context, task.id, request)).task;
 }
@@ -93,7 +96,9 @@ async function seedTask(
   const dispatcherName = index % 3 === 0 ? 'sam' : 'alex';
   const getDispatcherContext = (minutes: number): UserContext =>
     buildUserContext(context, team, dispatcherName, getStepTime(minutes));
-  let task = await createTask(getDispatcherContext(-45), buildTaskFields(team, scenario, index));
+  const creationContext = getDispatcherContext(-45);
+  const templateId = await findTemplateId(creationContext, scenario.templateName);
+  let task = await createTask(creationContext, { ...buildTaskFields(team, scenario, index), templateId });
   if (status === 'cancelled')
     return setStatus(getDispatcherContext(-20), task, status, 'The client moved it to next month.');
   if (!assignee || status === 'assigned') return task;
@@ -106,15 +111,17 @@ async function seedTask(
   if (status === 'accepted') return task;
 
   const arrivalMinutes = checkIn?.delayMinutes ?? 3 + (index % 9);
-  task = await checkInAtTask(getAssigneeContext(arrivalMinutes), task, checkIn);
+  task = await checkInAtTask(getAssigneeContext(arrivalMinutes), task, scenario);
   if (status === 'in_progress') return task;
 
   const completionMinutes = arrivalMinutes + 25 + ((index * 7) % 30);
+  await seedFormResponse(getAssigneeContext(completionMinutes - 2), task);
   return setStatus(
     getAssigneeContext(completionMinutes),
     task,
     status,
     getCyclicItem(COMPLETION_NOTES, index),
+    scenario.completionPictures,
   );
 }
 
@@ -127,8 +134,7 @@ export async function seedTasks(
   const tasks: Task[] = [];
   for (const [index, scenario] of scenarios.entries()) {
     const assignee = scenario.assignee && team.users[scenario.assignee];
-    const isAssignable = !scenario.assignee || (assignee?.active && assignee.role === 'employee');
-    if (isAssignable) tasks.push(await seedTask(context, team, scenario, index));
+    if (!assignee || isAssignable(assignee)) tasks.push(await seedTask(context, team, scenario, index));
   }
   return tasks;
 }

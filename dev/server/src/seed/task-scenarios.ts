@@ -10,6 +10,8 @@ import {
   MINUTE_MS,
 } from '@waypost/domain/time';
 import type { SeedUserName } from './seed-accounts';
+import type { SeedTemplateName } from './seed-forms';
+import type { PictureName } from './site-pictures';
 
 export interface TaskScenario {
   title: string;
@@ -18,6 +20,9 @@ export interface TaskScenario {
   windowStart: string;
   priority?: Priority;
   comments?: string;
+  templateName?: SeedTemplateName;
+  checkInPictures?: PictureName[];
+  completionPictures?: PictureName[];
   /** Overrides a punctual check-in at the door. */
   checkIn?: { distanceM?: number; accuracyM?: number; delayMinutes?: number };
 }
@@ -31,23 +36,39 @@ type RelativeScenario = [
 ];
 
 const TODAY_SCENARIOS: RelativeScenario[] = [
-  [-180, 'Replace door seal', 'completed', 'maya'],
+  [-180, 'Replace door seal', 'completed', 'maya', { templateName: 'Service report' }],
   [-180, 'Test fire dampers', 'completed', 'tess'],
-  [-150, 'Install thermostat', 'completed', 'priya'],
+  [
+    -150,
+    'Install thermostat',
+    'completed',
+    'priya',
+    { templateName: 'Service report', completionPictures: ['thermostat', 'condenser', 'gauge'] },
+  ],
   [-150, 'Recharge display freezer', 'completed', 'diego', { checkIn: { delayMinutes: 70 } }],
   [-120, 'Bleed radiators', 'completed', 'jonas'],
   [-90, 'Clear condensate drain', 'completed', 'maya'],
   [-90, 'Calibrate ice machine', 'accepted', 'tess'],
   [-60, 'Measure for new ductwork', 'cancelled', 'jonas', { priority: 'low' }],
-  [-30, 'Replace rooftop fan', 'in_progress', 'diego', { priority: 'high', checkIn: { distanceM: 400 } }],
+  [
+    -30,
+    'Replace rooftop fan',
+    'in_progress',
+    'diego',
+    { priority: 'high', checkIn: { distanceM: 400 }, checkInPictures: ['doorstep', 'condenser'] },
+  ],
   [-30, 'Check basement pump', 'in_progress', 'priya', { checkIn: { accuracyM: 180 } }],
-  [-30, 'Service kitchen hood', 'in_progress', 'jonas'],
+  [-30, 'Service kitchen hood', 'in_progress', 'jonas', { templateName: 'Service report' }],
   [
     30,
     'Repair walk-in cooler',
     'accepted',
     'maya',
-    { priority: 'high', comments: 'Use the loading dock in the alley. Ask for the duty manager.' },
+    {
+      priority: 'high',
+      templateName: 'Service report',
+      comments: 'Use the loading dock in the alley. Ask for the duty manager.',
+    },
   ],
   [60, 'Inspect gas line', 'declined', 'jonas'],
   [
@@ -58,12 +79,12 @@ const TODAY_SCENARIOS: RelativeScenario[] = [
     { priority: 'urgent', comments: 'Patients are waiting. The boiler room key is at reception.' },
   ],
   [150, 'Clean air ducts', 'accepted', 'priya'],
-  [210, 'Quarterly boiler service', 'accepted', 'maya'],
+  [210, 'Quarterly boiler service', 'accepted', 'maya', { templateName: 'Boiler inspection' }],
   [210, 'Flush water heater', 'assigned', 'diego'],
   [240, 'Replace belt on air handler', 'draft'],
   [270, 'Survey new office', 'draft', undefined, { priority: 'low' }],
   [300, 'Fix noisy heat pump', 'draft', undefined, { priority: 'high' }],
-  [360, 'Deliver replacement filters', 'accepted', 'maya'],
+  [360, 'Deliver replacement filters', 'accepted', 'maya', { templateName: 'Proof of delivery' }],
 ];
 
 const EMPLOYEE_NAMES: SeedUserName[] = ['maya', 'diego', 'priya', 'jonas', 'tess'];

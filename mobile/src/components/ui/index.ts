@@ -15,6 +15,7 @@ export * from './Gradient';
 export * from './Header';
 export * from './Icon';
 export * from './IconButton';
+export * from './IconLine';
 export * from './Layout';
 export * from './ListRow';
 export * from './OptionRow';
