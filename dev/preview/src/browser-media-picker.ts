@@ -1,7 +1,7 @@
 import { drawSitePicture, PICTURE_NAMES } from '@waypost/dev-server/seed/site-pictures';
 import { MAX_PHOTO_EDGE_PX } from '@waypost/domain/limits';
 import type { MediaPicker, PickedFile } from '@waypost/mobile/services/media-picker';
-import { FakeDevice } from './fake-device';
+import type { FakeDevice } from './fake-device';
 
 function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
   return new Promise((resolve) => {
@@ -58,5 +58,3 @@ export class BrowserMediaPicker implements MediaPicker {
     return file ? convertToPickedFile(file, file.name) : null;
   }
 }
-
-export const browserMediaPicker = new BrowserMediaPicker(new FakeDevice());

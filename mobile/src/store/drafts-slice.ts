@@ -7,15 +7,15 @@ export interface FormDraft {
   taskId: string;
   templateVersionId: string;
   values: FormValues;
-  /** Every photo and file added since the form was last sent, including any removed from `values` again. */
+  /** Includes each photo and file of `values` that the server may not have yet. */
   media: LocalMedia[];
 }
 
 export type FormKey = Pick<FormDraft, 'taskId' | 'templateVersionId'>;
 
-/** The draft that picked media belongs to. */
+/** The draft that picked media belongs to. A form that has no draft by then starts from `initialDraft`. */
 export type MediaTarget =
-  { type: 'photos'; draftKey: string } | ({ type: 'form'; fieldKey: string } & FormKey);
+  { type: 'photos'; draftKey: string } | { type: 'form'; fieldKey: string; initialDraft: FormDraft };
 
 interface DraftsState {
   photos: { draftKey: string; media: LocalMedia }[];
@@ -32,10 +32,20 @@ function findFormDraft({ forms }: DraftsState, key: FormKey): FormDraft | undefi
   );
 }
 
-function addFormMedia(draft: FormDraft, fieldKey: string, media: LocalMedia[]): void {
+function removeFormDraft(state: DraftsState, key: FormKey): void {
+  const removedDraft = findFormDraft(state, key);
+  state.forms = state.forms.filter((draft) => draft !== removedDraft);
+}
+
+function storeFormDraft(state: DraftsState, draft: FormDraft): void {
+  removeFormDraft(state, draft);
+  state.forms.push(draft);
+}
+
+function addFormMedia(draft: FormDraft, fieldKey: string, media: LocalMedia[]): FormDraft {
   const previousIds = getFormValue(draft.values, fieldKey);
-  draft.values[fieldKey] = [...(Array.isArray(previousIds) ? previousIds : []), ...media.map(({ id }) => id)];
-  draft.media.push(...media);
+  const mediaIds = [...(Array.isArray(previousIds) ? previousIds : []), ...media.map(({ id }) => id)];
+  return { ...draft, values: { ...draft.values, [fieldKey]: mediaIds }, media: [...draft.media, ...media] };
 }
 
 export const draftsSlice = createSlice({
@@ -52,28 +62,24 @@ export const draftsSlice = createSlice({
       state.pickerTarget = null;
       if (target.type === 'photos') {
         state.photos.push(...media.map((photo) => ({ draftKey: target.draftKey, media: photo })));
-        return;
+      } else if (media.length > 0) {
+        const draft = findFormDraft(state, target.initialDraft) ?? target.initialDraft;
+        storeFormDraft(state, addFormMedia(draft, target.fieldKey, media));
       }
-      const draft = findFormDraft(state, target);
-      if (draft && media.length > 0) addFormMedia(draft, target.fieldKey, media);
     },
     draftPhotosRemoved(state, { payload: mediaIds }: PayloadAction<string[]>) {
       state.photos = state.photos.filter(({ media }) => !mediaIds.includes(media.id));
     },
-    formDraftChanged(state, { payload }: PayloadAction<Omit<FormDraft, 'media'>>) {
-      const draft = findFormDraft(state, payload);
-      if (draft) draft.values = payload.values;
-      else state.forms.push({ ...payload, media: [] });
+    /** An existing draft keeps its media. */
+    formDraftChanged(state, { payload }: PayloadAction<FormDraft>) {
+      storeFormDraft(state, { ...payload, media: findFormDraft(state, payload)?.media ?? payload.media });
     },
-    /** Takes back a response that the server refused. The values of a newer draft win. */
+    /** Takes back a response that the server refused. A newer draft wins. */
     formDraftRestored(state, { payload }: PayloadAction<FormDraft>) {
-      const draft = findFormDraft(state, payload);
-      if (draft) draft.media.push(...payload.media);
-      else state.forms.push(payload);
+      if (!findFormDraft(state, payload)) storeFormDraft(state, payload);
     },
     formDraftRemoved(state, { payload }: PayloadAction<FormKey>) {
-      const removedDraft = findFormDraft(state, payload);
-      state.forms = state.forms.filter((draft) => draft !== removedDraft);
+      removeFormDraft(state, payload);
     },
   },
   selectors: {

@@ -4,6 +4,8 @@ import { ActivityIndicator } from 'react-native';
 import type { Formatter } from '../../format/formatter';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useMediaSharing } from '../../hooks/use-media-sharing';
+import { useAppSelector } from '../../store/hooks';
+import { selectUploadFraction } from '../../store/queue/queue-selectors';
 import {
   Column,
   createThemedStyles,
@@ -31,17 +33,16 @@ function formatFileSize(formatter: Formatter, sizeBytes: number): string {
 
 interface FileRowProps {
   file: FileSummary;
-  /** From 0 to 1, while the file is being uploaded. */
-  uploadFraction?: number;
   onRemove?: () => void;
 }
 
 /** A file that opens through the share sheet. */
-export function FileRow({ file, uploadFraction, onRemove }: FileRowProps): ReactNode {
+export function FileRow({ file, onRemove }: FileRowProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const sizeText = formatFileSize(useFormatter(), file.sizeBytes);
   const { shareMedia, isSharing } = useMediaSharing();
+  const uploadFraction = useAppSelector((state) => selectUploadFraction(state, file.id));
   const isUploading = uploadFraction !== undefined;
 
   return (
