@@ -21,6 +21,14 @@ export const SERVICE_REPORT_FIELDS = [
   { key: 'signature', label: 'Client signature', type: 'signature', required: false },
 ];
 
+export const LONG_TEXT_TEMPLATE = {
+  name: 'Ежеквартальный акт технического обслуживания холодильных камер',
+  fields: SERVICE_REPORT_FIELDS.map((field) => ({
+    ...field,
+    label: `${field.label}: состояние оборудования после завершения всех работ`,
+  })),
+};
+
 export function postTemplate(admin, content = {}) {
   return admin.api.post('/templates', { name: 'Service report', fields: SERVICE_REPORT_FIELDS, ...content });
 }

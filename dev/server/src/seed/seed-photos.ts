@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
+import type { UserContext } from '@waypost/backend/context';
+import { reserveMedia, uploadMediaContent } from '@waypost/backend/modules/media/media.service';
+import sharp from 'sharp';
+import { drawSitePicture, type PictureName } from './site-pictures';
+
+const jpegsByName = new Map<PictureName, Buffer>();
+
+async function renderJpeg(name: PictureName): Promise<Buffer> {
+  const jpeg =
+    jpegsByName.get(name) ??
+    (await sharp(Buffer.from(drawSitePicture(name)))
+      .jpeg()
+      .toBuffer());
+  jpegsByName.set(name, jpeg);
+  return jpeg;
+}
+
+/** Uploads the pictures as photos of the context's user, and returns their ids. */
+export async function seedPhotos(context: UserContext, pictureNames: PictureName[] = []): Promise<string[]> {
+  const mediaIds: string[] = [];
+  for (const name of pictureNames) {
+    const jpeg = await renderJpeg(name);
+    const { media } = await reserveMedia(context, {
+      clientId: randomUUID(),
+      kind: 'photo',
+      mime: 'image/jpeg',
+      sizeBytes: jpeg.length,
+      fileName: 'photo.jpg',
+    });
+    await uploadMediaContent(context, media.id, () =>
+      context.mediaStorage.writeTemporaryFile(Readable.from(jpeg)),
+    );
+    mediaIds.push(media.id);
+  }
+  return mediaIds;
+}
