@@ -6,6 +6,7 @@ CREATE TABLE localities (
   region_name text NOT NULL,
   region_code text NOT NULL,
   country_code text NOT NULL,
+  neighbor_count integer NOT NULL,
   lat double precision NOT NULL,
   lng double precision NOT NULL
 );

@@ -14,7 +14,12 @@ export function addAddressCommands(program: Command): void {
       return runDatabaseCommand(async (pool, logger) => {
         // Each street takes its country, and a missing city, from the nearest locality.
         await loadBundledLocalities(pool, logger);
-        return importAddresses(pool, records, (readCount) => logger.info('Reading addresses', { readCount }));
+        const summary = await importAddresses(pool, records, (readCount) =>
+          logger.info('Reading addresses', { readCount }),
+        );
+        if (summary.skippedCount > 0)
+          logger.warn('Skipped invalid addresses', { skippedCount: summary.skippedCount });
+        return summary;
       });
     });
 }

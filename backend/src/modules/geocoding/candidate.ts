@@ -6,9 +6,9 @@ export const PENALTIES = {
   numberInOtherPart: 1,
   omittedGenericWord: 3,
   unverifiedCode: 3,
-  prefix: 4,
   surroundingArea: 5,
   interpolatedNumber: 6,
+  prefix: 7,
   otherPostcode: 8,
   outsideCompanyArea: 8,
   unknownNumber: 11,
@@ -22,7 +22,8 @@ export const PENALTIES = {
 export interface Candidate extends Point {
   label: string;
   matchLevel: MatchLevel;
-  countryCode: string;
+  /** Orders localities of one name. 0 for a street. */
+  prominence: number;
   /** Empty for a locality. */
   streetKey: string;
   /** Empty when the source data names no city. */

@@ -2,7 +2,7 @@ import { calculateDistanceM, type Point } from '@waypost/domain/geo';
 import { type Candidate, PENALTIES } from './candidate';
 import { type CompanyArea, isOutsideArea } from './company-area';
 
-const SAME_SITE_DISTANCE_M = 150;
+const SAME_SITE_DISTANCE_M = 200;
 
 export function isSameSite(first: Point, second: Point): boolean {
   return calculateDistanceM(first, second) <= SAME_SITE_DISTANCE_M;

@@ -1,7 +1,6 @@
 import type { Point } from '@waypost/domain/geo';
 import { mapColumns } from '../../database/columns';
 import { type Database, queryOptionalRow, queryRows } from '../../database/database';
-import type { CompanyArea } from './company-area';
 
 const MAX_LOCALITY_COUNT = 200;
 
@@ -11,6 +10,8 @@ export interface Locality extends Point {
   regionName: string;
   regionCode: string;
   countryCode: string;
+  /** The localities in its grid cell. The data has no population, but a large city has many suburbs. */
+  neighborCount: number;
 }
 
 const columns = mapColumns<Locality>('localities', [
@@ -19,6 +20,7 @@ const columns = mapColumns<Locality>('localities', [
   'regionName',
   'regionCode',
   'countryCode',
+  'neighborCount',
   'lat',
   'lng',
 ]);
@@ -31,7 +33,8 @@ export async function insertLocalities(database: Database, localities: Locality[
   await database.query(
     `INSERT INTO localities (${columns.nameList})
      SELECT * FROM json_to_recordset($1) AS locality (
-       "nameKey" text, name text, "regionName" text, "regionCode" text, "countryCode" text, lat float8, lng float8
+       "nameKey" text, name text, "regionName" text, "regionCode" text, "countryCode" text,
+       "neighborCount" integer, lat float8, lng float8
      )`,
     [JSON.stringify(localities)],
   );
@@ -40,14 +43,14 @@ export async function insertLocalities(database: Database, localities: Locality[
 export function findLocalities(
   database: Database,
   search: { keys: string[]; prefix: string | null },
-  { center, countryCodes }: CompanyArea,
+  center: Point | null,
 ): Promise<Locality[]> {
   return queryRows(
     database,
     `SELECT ${columns.selectList} FROM localities
      WHERE name_key = ANY($1) OR (name_key > $2 AND name_key < $2 || '~')
-     ORDER BY name_key = ANY($1) DESC, point(lng, lat) <-> point($3, $4), country_code = ANY($5) DESC
+     ORDER BY name_key = ANY($1) DESC, point(lng, lat) <-> point($3, $4), neighbor_count DESC
      LIMIT ${MAX_LOCALITY_COUNT}`,
-    [search.keys, search.prefix, center?.lng, center?.lat, countryCodes],
+    [search.keys, search.prefix, center?.lng, center?.lat],
   );
 }

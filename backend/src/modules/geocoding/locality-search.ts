@@ -10,6 +10,7 @@ import { buildKey, hasDigit, type Token } from './text/tokens';
 const MAX_NAME_TOKEN_COUNT = 5;
 const MIN_PREFIX_LENGTH = 3;
 const MAX_REGION_CODE_LENGTH = 3;
+const OWN_COUNTRY_WEIGHT = 3;
 
 /** A key that the query can hold, and the tokens that follow it. */
 interface NameOption {
@@ -26,21 +27,34 @@ export function buildLocalityKey(tokens: Token[]): string {
     .replaceAll(' ', '');
 }
 
-function listNameOptions(tokens: Token[]): NameOption[] {
-  const exactOptions = tokens.flatMap((_, startIndex) => {
-    const rest = tokens.slice(startIndex);
-    const hasLeadingWord = tokens.slice(0, startIndex).some((token) => !hasDigit(token.text));
-    const leadingPenalty = hasLeadingWord ? PENALTIES.unknownStreet : PENALTIES.unexplainedWord;
-    return rest.slice(0, MAX_NAME_TOKEN_COUNT).map((_, index) => ({
-      key: buildLocalityKey(rest.slice(0, index + 1)),
+function listExactOptions(tokens: Token[], startIndex: number): NameOption[] {
+  const rest = tokens.slice(startIndex);
+  const hasLeadingWord = tokens.slice(0, startIndex).some((token) => !hasDigit(token.text));
+  const leadingPenalty = hasLeadingWord ? PENALTIES.unknownStreet : PENALTIES.unexplainedWord;
+  return rest.slice(0, MAX_NAME_TOKEN_COUNT).flatMap((_, index) => {
+    const nameTokens = rest.slice(0, index + 1);
+    // After other words, "IL" or "SE" is a code and not the village of that name.
+    if (
+      startIndex > 0 &&
+      nameTokens.every(({ text, isGeneric }) => isGeneric || text.length < MIN_PREFIX_LENGTH)
+    )
+      return [];
+    return {
+      key: buildLocalityKey(nameTokens),
       penalty: startIndex > 0 ? leadingPenalty : 0,
       trailingTokens: rest.slice(index + 1),
-    }));
+    };
   });
+}
+
+function listTypoOptions(tokens: Token[]): NameOption[] {
   const firstPart = tokens.filter((token) => token.partIndex === 0);
   const trailingTokens = tokens.slice(firstPart.length);
-  const corrections = listTypoCorrections(buildLocalityKey(firstPart));
-  return [...exactOptions, ...corrections.map((key) => ({ key, penalty: PENALTIES.typo, trailingTokens }))];
+  return listTypoCorrections(buildLocalityKey(firstPart)).map((key) => ({
+    key,
+    penalty: PENALTIES.typo,
+    trailingTokens,
+  }));
 }
 
 /** GeoNames has no postcodes, and numbers the regions of most countries, so such codes cannot be checked. */
@@ -55,16 +69,14 @@ function calculatePenalty({ penalty, trailingTokens }: NameOption, locality: Loc
   return penalty + (unexplainedTokens.some(({ text }) => !hasDigit(text)) ? PENALTIES.unverifiedCode : 0);
 }
 
-function buildCandidate(
-  { name, regionName, countryCode, lat, lng }: Locality,
-  textPenalty: number,
-): Candidate {
+function buildCandidate(locality: Locality, textPenalty: number, { countryCodes }: CompanyArea): Candidate {
+  const { name, regionName, countryCode, neighborCount, lat, lng } = locality;
   return {
     lat,
     lng,
     label: [...new Set([name, regionName, getCountryName(countryCode)])].filter(Boolean).join(', '),
     matchLevel: 'locality',
-    countryCode,
+    prominence: neighborCount * (countryCodes.includes(countryCode) ? OWN_COUNTRY_WEIGHT : 1),
     streetKey: '',
     city: name,
     textPenalty,
@@ -80,10 +92,17 @@ export async function searchLocalities(
   tokens: Token[],
   area: CompanyArea,
 ): Promise<Candidate[]> {
-  const options = listNameOptions(tokens);
+  const options = [
+    ...tokens.flatMap((_, index) => listExactOptions(tokens, index)),
+    ...listTypoOptions(tokens),
+  ];
   const queryKey = buildLocalityKey(tokens);
   const prefix = queryKey.length >= MIN_PREFIX_LENGTH ? queryKey : null;
-  const localities = await findLocalities(database, { keys: options.map(({ key }) => key), prefix }, area);
+  const localities = await findLocalities(
+    database,
+    { keys: options.map(({ key }) => key), prefix },
+    area.center,
+  );
   return localities.flatMap((locality) => {
     const penalty = Math.min(
       locality.nameKey.startsWith(queryKey) ? PENALTIES.prefix : Infinity,
@@ -91,6 +110,6 @@ export async function searchLocalities(
         .filter(({ key }) => key === locality.nameKey)
         .map((option) => calculatePenalty(option, locality)),
     );
-    return penalty === Infinity ? [] : buildCandidate(locality, penalty);
+    return penalty === Infinity ? [] : buildCandidate(locality, penalty, area);
   });
 }

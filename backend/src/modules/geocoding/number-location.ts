@@ -17,20 +17,25 @@ function locateAtPoint(source: AddressPoint, matchLevel: NumberLocation['matchLe
 }
 
 /** `points` is ordered by nearness to `value`. */
-function interpolateNumber(value: number, points: AddressPoint[]): NumberLocation | null {
+function interpolateNumber({ key, value }: HouseNumber, points: AddressPoint[]): NumberLocation | null {
   const lower = points.find((point) => point.value < value);
   const upper = points.find((point) => point.value > value);
   if (!lower || !upper) return null;
   const distanceM = calculateDistanceM(lower, upper);
   if (distanceM > MAX_NEIGHBOR_DISTANCE_M) return null;
   const fraction = (value - lower.value) / (upper.value - lower.value);
+  // The "S" of an unknown "1415 S Queen St" is more likely a direction than a part of the number.
+  const isPlainNumber = key === String(value);
   return {
     lat: lower.lat + fraction * (upper.lat - lower.lat),
     lng: lower.lng + fraction * (upper.lng - lower.lng),
     matchLevel: 'interpolated',
     source: fraction <= 0.5 ? lower : upper,
     isPrecise:
-      distanceM <= MAX_PRECISE_NEIGHBOR_DISTANCE_M && isSameSide(lower, value) && isSameSide(upper, value),
+      isPlainNumber &&
+      distanceM <= MAX_PRECISE_NEIGHBOR_DISTANCE_M &&
+      isSameSide(lower, value) &&
+      isSameSide(upper, value),
   };
 }
 
@@ -39,10 +44,8 @@ function isSameSide(point: AddressPoint, value: number): boolean {
 }
 
 /** Locates a number among the points of one street. A number that the data repeats has several locations. */
-export function locateHouseNumber(
-  { key, value }: HouseNumber,
-  streetPoints: AddressPoint[],
-): NumberLocation[] {
+export function locateHouseNumber(houseNumber: HouseNumber, streetPoints: AddressPoint[]): NumberLocation[] {
+  const { key, value } = houseNumber;
   const exactPoints = streetPoints.filter((point) => point.key === key);
   if (exactPoints.length > 0) return exactPoints.map((point) => locateAtPoint(point, 'address'));
 
@@ -55,8 +58,8 @@ export function locateHouseNumber(
 
   const sameSidePoints = points.filter((point) => isSameSide(point, value));
   return [
-    interpolateNumber(value, sameSidePoints) ??
-      interpolateNumber(value, points) ??
+    interpolateNumber(houseNumber, sameSidePoints) ??
+      interpolateNumber(houseNumber, points) ??
       locateAtPoint(nearestPoint, 'street'),
   ];
 }

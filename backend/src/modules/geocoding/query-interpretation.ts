@@ -51,8 +51,11 @@ function listInterpretations(
     const areaTokens = tokens.filter(
       (token) => !streetTokens.includes(token) && !numberTokens.includes(token),
     );
-    const area = matchArea(areaTokens, segment, streetPartIndex);
     const isNumberInOtherPart = numberTokens.some((token) => token.partIndex !== streetPartIndex);
+    // Before anything less than a complete address line, unknown words are more likely the real street.
+    const isCompleteLine =
+      numberTokens.length > 0 && !isNumberInOtherPart && nameMatch.omittedTokens.length === 0;
+    const area = matchArea(areaTokens, segment, isCompleteLine ? streetPartIndex : 0);
     const penalty =
       calculateNamePenalty(nameMatch) +
       area.penalty +

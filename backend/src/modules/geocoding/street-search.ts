@@ -41,7 +41,7 @@ function buildCandidate(interpretation: Interpretation, location?: NumberLocatio
     lng,
     label: formatLabel(segment, numberByLevel[matchLevel]),
     matchLevel,
-    countryCode: segment.countryCode,
+    prominence: 0,
     streetKey: segment.nameKey,
     city: segment.city,
     textPenalty: interpretation.penalty,

@@ -2,7 +2,7 @@ import type { Point } from '@waypost/domain/geo';
 import { type Database, queryRows } from '../../database/database';
 import type { HouseNumber } from './text/house-numbers';
 import { buildQueryPrefixes, buildQueryTerms } from './text/search-terms';
-import type { Token } from './text/tokens';
+import { buildKey, type Token } from './text/tokens';
 
 const MAX_SEGMENT_COUNT = 150;
 const MAX_NAMES_PER_PREFIX = 100;
@@ -35,7 +35,7 @@ export function findStreetSegments(
   center: Point | null,
 ): Promise<StreetSegment[]> {
   const { phrases, typoVariants } = buildQueryTerms(tokens);
-  const words = tokens.filter((token) => !token.isGeneric).map((token) => token.canonical);
+  const words = tokens.filter((token) => !token.isGeneric).map((token) => buildKey([token]));
   return queryRows(
     database,
     `WITH matches AS (

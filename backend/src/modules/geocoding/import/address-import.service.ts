@@ -42,7 +42,7 @@ function parseRecord(record: AddressRecord): StagedAddress | { problem: string }
     ...address,
     name_key: nameKey,
     area_key: `${buildKey(areaTokens)} ${buildGridCell(address)}`,
-    area_words: areaTokens.map((token) => token.canonical),
+    area_words: areaTokens.map((token) => buildKey([token])),
     number_key: houseNumber.key,
     number_value: houseNumber.value,
   };

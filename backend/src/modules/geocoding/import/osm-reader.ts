@@ -37,7 +37,7 @@ async function* readBlocks(filePath: string): AsyncGenerator<OsmElement[]> {
     // The parser throws from write(), which pipeline catches only when its source is an iterator.
     yield* pipeline(createReadStream(filePath).iterator(), parser, () => undefined);
   } catch (error) {
-    throw new Error(`${filePath} is not a complete .osm.pbf file: ${(error as Error).message}`, {
+    throw new Error(`Cannot read ${filePath} as a complete .osm.pbf file: ${(error as Error).message}`, {
       cause: error,
     });
   }

@@ -1,8 +1,8 @@
 import calculateEditDistance from 'damerau-levenshtein';
-import { MIN_TYPO_WORD_LENGTH } from './search-terms';
+import { canBePrefix, MIN_TYPO_WORD_LENGTH } from './search-terms';
 import { hasDigit, type Token } from './tokens';
 
-const SIMILARITIES = ['equal', 'prefix', 'typo'] as const;
+const SIMILARITIES = ['equal', 'typo', 'prefix'] as const;
 type Similarity = (typeof SIMILARITIES)[number];
 
 /** Consecutive query tokens that spell a name, or a part of it, in any order. */
@@ -20,7 +20,8 @@ interface TokenPairing {
   similarity: Similarity;
 }
 
-function isTypo(text: string, word: string): boolean {
+function isTypo({ text, isGeneric, isLast }: Token, word: string): boolean {
+  if (isGeneric || (isLast && word.startsWith(text))) return false;
   // One edit changes the length by at most 1 and leaves one end intact, which is cheaper to test.
   if (Math.abs(text.length - word.length) > 1) return false;
   if (text.at(0) !== word.at(0) && text.at(-1) !== word.at(-1)) return false;
@@ -33,9 +34,9 @@ function hasSimilarity(queryToken: Token, { forms }: Token, similarity: Similari
     case 'equal':
       return forms.some((form) => queryToken.forms.includes(form));
     case 'prefix':
-      return queryToken.isLast && forms.some((form) => form.startsWith(queryToken.text));
+      return forms.some((form) => form.startsWith(queryToken.text)) && canBePrefix(queryToken);
     case 'typo':
-      return !queryToken.isGeneric && forms.some((form) => isTypo(queryToken.text, form));
+      return forms.some((form) => isTypo(queryToken, form));
   }
 }
 
@@ -45,26 +46,33 @@ export function isSimilarToken(queryToken: Token, nameToken: Token): boolean {
 
 function joinTokens(first: Token, second: Token): Token {
   const text = first.text + second.text;
-  const forms = second.forms.map((form) => first.text + form);
+  const forms = first.forms.flatMap((head) => second.forms.map((tail) => head + tail));
   return { ...second, text, forms, isGeneric: false };
+}
+
+/** A cheap test that `compound` can be `first` joined with another token. */
+function canBeginWith(compound: Token, first: Token): boolean {
+  return compound.text.length > first.text.length && compound.text[0] === first.text[0];
 }
 
 /** Also pairs one token with two, as in "MacArthur" and "Mac Arthur". */
 function pairToken(token: Token, nextToken: Token | undefined, nameTokens: Token[]): TokenPairing | null {
-  // Joining "1" and "4th" would turn a house number and a street into another street.
-  const joinedToken = nextToken && !hasDigit(nextToken.canonical) && joinTokens(token, nextToken);
   for (const similarity of SIMILARITIES) {
     for (const [index, nameToken] of nameTokens.entries()) {
       if (hasSimilarity(token, nameToken, similarity)) {
         return { queryTokenCount: 1, nameTokens: [nameToken], similarity };
       }
-      if (similarity === 'equal' && joinedToken && hasSimilarity(joinedToken, nameToken, similarity)) {
+      // Joining "1" and "4th" would turn a house number and a street into another street.
+      const canJoinQuery =
+        similarity === 'equal' &&
+        nextToken &&
+        canBeginWith(nameToken, token) &&
+        !hasDigit(nextToken.canonical);
+      if (canJoinQuery && hasSimilarity(joinTokens(token, nextToken), nameToken, similarity)) {
         return { queryTokenCount: 2, nameTokens: [nameToken], similarity };
       }
-      const nextNameToken = nameTokens[index + 1];
-      // As a typo, "Street" would match the joined "K Street".
-      const canJoin = nextNameToken && (similarity === 'equal' || nameToken.text.length > 1);
-      if (canJoin && hasSimilarity(token, joinTokens(nameToken, nextNameToken), similarity)) {
+      const nextNameToken = canBeginWith(token, nameToken) && nameTokens[index + 1];
+      if (nextNameToken && hasSimilarity(token, joinTokens(nameToken, nextNameToken), similarity)) {
         return { queryTokenCount: 1, nameTokens: [nameToken, nextNameToken], similarity };
       }
     }

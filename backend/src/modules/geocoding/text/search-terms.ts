@@ -1,9 +1,10 @@
-import { buildKey, hasDigit, type Token } from './tokens';
+import { buildPhrase, foldUmlauts, hasDigit, type Token } from './tokens';
 
 export const MIN_TYPO_WORD_LENGTH = 4;
 const MAX_TYPO_PHRASE_LENGTH = 32;
 const MAX_PHRASE_TOKEN_COUNT = 4;
 const MIN_PREFIX_LENGTH = 2;
+const MIN_SHORTENED_WORD_LENGTH = 4;
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz'.split('');
 
 export interface SearchTerms {
@@ -22,8 +23,14 @@ function listDeletions(phrase: string): string[] {
   return Array.from(phrase, (_, index) => phrase.slice(0, index) + phrase.slice(index + 1));
 }
 
+/** Keeps the unfolded phrase too, since folding can turn one typo ("Bkaer") into two. */
+function listPhrases(tokenLists: Token[][]): string[] {
+  const phrases = tokenLists.map((tokens) => buildPhrase(tokens));
+  return [...new Set([...phrases, ...phrases.map(foldUmlauts)])];
+}
+
 function buildTerms(tokenLists: Token[][]): SearchTerms {
-  const phrases = [...new Set(tokenLists.map((tokens) => buildKey(tokens)))];
+  const phrases = listPhrases(tokenLists);
   return { phrases, typoVariants: [...new Set(phrases.filter(canHaveTypo).flatMap(listDeletions))] };
 }
 
@@ -47,13 +54,22 @@ export function buildQueryTerms(tokens: Token[]): SearchTerms {
   return buildTerms([...spans, ...pairs]);
 }
 
-/** The beginnings of the street names that the user may still be typing. */
+/** The last word may still be being typed, and others can be cut short, as in "Penn Ave". */
+export function canBePrefix({ isLast, isGeneric, text }: Token): boolean {
+  return isLast || (!isGeneric && text.length >= MIN_SHORTENED_WORD_LENGTH && !hasDigit(text));
+}
+
+/** Possible beginnings of a street name: the end of the query, and each word before a street type. */
 export function buildQueryPrefixes(tokens: Token[]): string[] {
-  if (tokens.at(-1)?.isGeneric) return [];
-  return listDistinctiveSuffixes(tokens)
-    .slice(-MAX_PHRASE_TOKEN_COUNT)
-    .map((suffix) => buildKey(suffix))
-    .filter((prefix) => prefix.length >= MIN_PREFIX_LENGTH);
+  const endings = tokens.at(-1)?.isGeneric
+    ? []
+    : listDistinctiveSuffixes(tokens).slice(-MAX_PHRASE_TOKEN_COUNT);
+  const shortenedWords = tokens.filter((token, index) => canBePrefix(token) && tokens[index + 1]?.isGeneric);
+  const prefixes = listPhrases([...endings, ...shortenedWords.map((token) => [token])]);
+  // As the only word, "Pl" is the beginning of "Pleasant" and not an abbreviation.
+  const words = tokens.map((token) => token.text).filter((text) => !hasDigit(text));
+  if (words.length === 1 && endings.length === 0) prefixes.push(...words);
+  return prefixes.filter((prefix) => prefix.length >= MIN_PREFIX_LENGTH);
 }
 
 /** Every spelling one typo away, for a table that stores no typo variants. */

@@ -27,6 +27,8 @@ export interface Token {
 const MAX_KEY_LENGTH = 600;
 const WORD_PATTERN = /\d+(?:[/-]\d+)+[a-z]?\b|[a-z0-9]+/g;
 const JOINED_TYPE_PATTERN = new RegExp(`(?<=[a-z]{2})(${JOINED_STREET_TYPES.join('|')})\\b`, 'g');
+// "House", "town" and "number" markers, which would transliterate to the street names D, G and N.
+const MARKER_PATTERN = /(?<!\p{L})(?:(?:дом|д)\.? ?(?=\d)|г\.)|№|n[°º]/giu;
 const UNIT_PATTERNS = [
   /\b\d{1,2}(?:st|nd|rd|th|e|\.) ?(?:floor|fl|stock|og|etage)\b/g,
   new RegExp(`\\b(?:${UNIT_WORDS.join('|')})\\b[ .:#]*(?:[a-z]?-?\\d[a-z0-9-]*|[a-z])\\b`, 'g'),
@@ -36,9 +38,9 @@ const UNIT_PATTERNS = [
   /(?<=\d.*)# ?[a-z0-9-]+/g,
 ];
 
-/** Lowercase ASCII in which "Städtle" and "Staedtle", or "N.W." and "NW", are equal. */
+/** Lowercase ASCII in which spellings such as "N.W." and "NW", or "No. 5" and "5", are equal. */
 function normalizeText(text: string): string {
-  return anyAscii(text.replace(/½/g, ' 1/2').replace(/(?<!\p{L})(?:дом|д)\.? ?(?=\d)|№|n[°º]/giu, ' '))
+  return anyAscii(text.replace(/½/g, ' 1/2').replace(MARKER_PATTERN, ' '))
     .toLowerCase()
     .replace(/['`]/g, '')
     .replace(/[^\S\n]+/g, ' ')
@@ -46,8 +48,12 @@ function normalizeText(text: string): string {
     .replace(/\b(north|south)[ -](east|west)\b/g, '$1$2')
     .replace(/\b(?:no|nr)[ .:]*(?=\d)/g, '')
     .replace(/\b(\d{5})-\d{4}\b/g, '$1')
-    .replace(/([a-z]{3})(\d)/g, '$1 $2')
-    .replace(/([aou])e/g, '$1');
+    .replace(/([a-z]{3})(\d)/g, '$1 $2');
+}
+
+/** Makes "Staedtle" equal to "Städtle", which transliterates to "stadtle". */
+export function foldUmlauts(text: string): string {
+  return text.replace(/([aou])e/g, '$1');
 }
 
 function splitEntry(entry: string): string[] {
@@ -83,7 +89,7 @@ function splitIntoTokens(normalizedText: string): Token[] {
     return {
       text,
       canonical: expansions[0] ?? text,
-      forms: [text, ...expansions],
+      forms: [...new Set([text, foldUmlauts(text), ...expansions])],
       isGeneric: GENERIC_WORDS.has(text),
       partIndex,
       isLast: index === words.length - 1,
@@ -102,11 +108,15 @@ export function tokenizeWithoutUnits(text: string): Token[] {
   );
 }
 
-export function buildKey(tokens: Token[], separator = ''): string {
+export function buildPhrase(tokens: Token[], separator = ''): string {
   return tokens
     .map((token) => token.canonical)
     .join(separator)
     .slice(0, MAX_KEY_LENGTH);
+}
+
+export function buildKey(tokens: Token[], separator = ''): string {
+  return foldUmlauts(buildPhrase(tokens, separator));
 }
 
 export function hasDigit(text: string): boolean {
