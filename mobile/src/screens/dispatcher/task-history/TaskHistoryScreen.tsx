@@ -1,5 +1,112 @@
-import type { ReactNode } from 'react';
+import type { TaskDetail } from '@waypost/domain/task-responses';
+import { useState, type ReactNode } from 'react';
+import { StackHeader } from '../../../components/layout/ScreenHeaders';
+import {
+  ActionSheet,
+  Button,
+  IconButton,
+  PullToRefresh,
+  QueryContent,
+  Screen,
+  ScrollContent,
+} from '../../../components/ui';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useGetTaskDetailQuery } from '../../../store/tasks-api';
+import { useListUsersQuery } from '../../../store/users-api';
+import { AssignSheet } from '../board/bulk-actions/AssignSheet';
+import { CancelSheet } from '../board/bulk-actions/CancelSheet';
+import { RescheduleSheet } from '../board/bulk-actions/RescheduleSheet';
+import type { SelectionAction } from '../board/bulk-actions/selected-tasks';
+import { FormResponses } from './FormResponses';
+import { RouteAndTimeline } from './RouteAndTimeline';
+import { getPrimaryAction, listTaskActions } from './task-actions';
+import { TaskDetails } from './TaskDetails';
+import { TaskNotices } from './TaskNotices';
+import { TaskSummary } from './TaskSummary';
+import { useTaskActions } from './use-task-actions';
 
-export function TaskHistoryScreen(): ReactNode {
-  return null;
+type SheetName = SelectionAction | 'menu';
+
+interface TaskHistoryProps {
+  detail: TaskDetail;
+  openSheet: SheetName | null;
+  onSheetChange: (name: SheetName | null) => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+function TaskHistory({ detail, openSheet, onSheetChange, onRefresh }: TaskHistoryProps): ReactNode {
+  const { task } = detail;
+  // Selecting only the name keeps position updates from rendering this screen.
+  const { assigneeName } = useListUsersQuery(undefined, {
+    selectFromResult: ({ data }) => ({
+      assigneeName: data?.find(({ id }) => id === task.assigneeId)?.displayName,
+    }),
+  });
+  const actions = useTaskActions(task, assigneeName, onSheetChange);
+  const primaryAction = actions[getPrimaryAction(task)];
+  const closeSheet = (): void => onSheetChange(null);
+  const sheetProps = { tasks: [task], onDone: closeSheet, onClose: closeSheet };
+
+  return (
+    <>
+      <ScrollContent
+        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+        footer={
+          <Button label={primaryAction.title} icon={primaryAction.icon} onPress={primaryAction.onPress} />
+        }
+      >
+        <TaskSummary task={task} />
+        <TaskNotices detail={detail} />
+        <RouteAndTimeline detail={detail} />
+        <TaskDetails detail={detail} assigneeName={assigneeName} actions={actions} />
+        <FormResponses detail={detail} />
+      </ScrollContent>
+      {openSheet === 'menu' && (
+        <ActionSheet
+          title={`Task #${task.number}`}
+          subtitle={task.title}
+          actions={listTaskActions(task).map((name) => actions[name])}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'assign' && <AssignSheet {...sheetProps} />}
+      {openSheet === 'reschedule' && <RescheduleSheet {...sheetProps} />}
+      {openSheet === 'cancel' && <CancelSheet {...sheetProps} />}
+    </>
+  );
+}
+
+export function TaskHistoryScreen({ route }: ScreenProps<'TaskHistory'>): ReactNode {
+  const query = useGetTaskDetailQuery(route.params.taskId);
+  const task = query.currentData?.task;
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+
+  return (
+    <Screen>
+      <StackHeader
+        title="Task History"
+        subtitle={task && `#${task.number} · ${task.clientName || task.address}`}
+        actions={
+          task && (
+            <IconButton
+              variant="header"
+              icon="ellipsis-horizontal"
+              label="Task actions"
+              onPress={() => setOpenSheet('menu')}
+            />
+          )
+        }
+      />
+      <QueryContent query={query} errorTitle="Couldn't load the task">
+        {(detail) => (
+          <TaskHistory
+            detail={detail}
+            openSheet={openSheet}
+            onSheetChange={setOpenSheet}
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }
