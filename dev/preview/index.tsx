@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createBrowserDevice } from './src/browser-device';
 import { createPreviewServices } from './src/create-preview-services';
 import { DevWorkbench } from './src/panel/DevWorkbench';
+import './src/phone-appearance.css';
 
 const MIN_WORKBENCH_WIDTH = 820;
 

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
+import { ConflictSheet } from '../components/queue/ConflictSheet';
 import { useTheme } from '../components/ui';
 import { TemplateEditorScreen } from '../screens/admin/templates/TemplateEditorScreen';
 import { ThreadScreen } from '../screens/chat/ThreadScreen';
@@ -13,8 +14,8 @@ import { TaskEditorScreen } from '../screens/dispatcher/task-editor/TaskEditorSc
 import { TaskHistoryScreen } from '../screens/dispatcher/task-history/TaskHistoryScreen';
 import { TaskImportScreen } from '../screens/dispatcher/task-import/TaskImportScreen';
 import { FormScreen } from '../screens/employee/FormScreen';
-import { TaskDetailScreen } from '../screens/employee/TaskDetailScreen';
-import { UnsentChangesScreen } from '../screens/employee/UnsentChangesScreen';
+import { TaskDetailScreen } from '../screens/employee/task-detail/TaskDetailScreen';
+import { UnsentChangesScreen } from '../screens/employee/unsent-changes/UnsentChangesScreen';
 import { selectUser } from '../store/account-slice';
 import { useAppSelector } from '../store/hooks';
 import { DispatcherTabs, EmployeeTabs } from './RoleTabs';
@@ -74,6 +75,7 @@ export function AppNavigator(): ReactNode {
         {isAdmin && adminScreens}
         <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} navigationKey={role} />
       </Stack.Navigator>
+      {role === 'employee' && <ConflictSheet />}
     </NavigationContainer>
   );
 }

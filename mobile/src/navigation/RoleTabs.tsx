@@ -11,7 +11,7 @@ import { ReportsScreen } from '../screens/dispatcher/reports/ReportsScreen';
 import { EmployeeMapScreen } from '../screens/employee/map/EmployeeMapScreen';
 import { LocationConsentGate } from '../screens/employee/location-consent/LocationConsentGate';
 import { ProfileScreen } from '../screens/employee/profile/ProfileScreen';
-import { TasksScreen } from '../screens/employee/TasksScreen';
+import { TasksScreen } from '../screens/employee/tasks/TasksScreen';
 import { selectUser } from '../store/account-slice';
 import { selectUnreadMessageCount } from '../store/chat/chat-selectors';
 import { useAppSelector } from '../store/hooks';

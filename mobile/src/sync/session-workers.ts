@@ -1,6 +1,7 @@
 import type { SessionWorker, UserSession } from '../session/user-session';
 import { refreshRequested } from '../store/sync-actions';
 import { startTrackingWorker } from '../tracking/tracking-worker';
+import { startDraftWorker } from './draft-worker';
 import { startQueueWorker } from './queue/queue-worker';
 import { startPushWorker } from './realtime/push-worker';
 import { startSocketWorker } from './realtime/socket-worker';
@@ -14,6 +15,7 @@ export function startSessionWorkers(session: UserSession): SessionWorker[] {
     startSocketWorker(session),
     startPushWorker(session),
     startTasksWorker(session),
+    startDraftWorker(session),
     startQueueWorker(session),
     startTrackingWorker(session),
   ];

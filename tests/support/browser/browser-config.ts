@@ -36,6 +36,8 @@ export const browserConfig = defineConfig({
       executablePath: findChromiumPath(),
       args: [
         '--disable-gpu',
+        '--disable-lcd-text',
+        '--font-render-hinting=none',
         '--disable-quic',
         '--disable-background-networking',
         '--disable-component-update',

@@ -4,8 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { SEVERITY_ICONS, type Severity } from './severity';
 import { Text } from './Text';
-import { useTheme } from './theme/theme';
-import { addOpacity, radii, sizes, spacing } from './theme/tokens';
+import { addOpacity, darkColors, radii, sizes, spacing } from './theme/tokens';
 import { Touchable } from './Touchable';
 
 export interface BannerProps {
@@ -19,10 +18,11 @@ export interface BannerProps {
 }
 
 export function Banner({ severity, title, message, icon, onPress, actionLabel }: BannerProps): ReactNode {
-  const color = useTheme().colors[severity];
+  // The light theme's colours are too dark to make a clean tint.
+  const color = darkColors[severity];
   const style = [
     styles.banner,
-    { backgroundColor: addOpacity(color, 0.11), borderColor: addOpacity(color, 0.32) },
+    { backgroundColor: addOpacity(color, 0.12), borderColor: addOpacity(color, 0.4) },
   ];
   const content = (
     <Row flex align="flex-start">
