@@ -2,11 +2,11 @@ import {
   createFixPartitionsJob,
   deleteExpiredFixesJob,
 } from '@waypost/backend/modules/tracking/tracking.jobs';
-import { DAY_MS } from '@waypost/domain/time';
+import { addMilliseconds, DAY_MS } from '@waypost/domain/time';
 import { describe, expect } from 'vitest';
 import { test } from '../support/api-test';
 import { signInTestUser } from '../support/test-company';
-import { fetchOwnUser, listStoredFixes, reportPosition } from '../support/test-tracking';
+import { buildFix, fetchOwnUser, listStoredFixes, postFixes, reportPosition } from '../support/test-tracking';
 
 // Partitions are shared by the tests of this file, so each test uses its own year.
 async function storeFixAt(server, user, at) {
@@ -37,6 +37,17 @@ describe('partitions', () => {
     await storeFixAt(server, team.employee, '2102-03-01T23:59:59.999Z');
     await createFixPartitionsJob.run(server.context, {});
     expect(await listFixPartitions(server, team.employee)).toEqual(['location_fixes_21020301']);
+  });
+
+  test('stores every fix that arrives while its partition is created', async ({ server, team }) => {
+    await storeFixAt(server, team.employee, '2108-03-01T12:00:00Z');
+    const employee = await signInTestUser(server, team.employee);
+    const uploads = Array.from({ length: 100 }, (_, index) =>
+      postFixes(employee, [buildFix({ at: addMilliseconds(server.clock.getNow(), index + 1) })]),
+    );
+    await Promise.race(uploads);
+    await Promise.all([createFixPartitionsJob.run(server.context, {}), ...uploads]);
+    expect(await listStoredFixes(server, employee)).toHaveLength(101);
   });
 
   test('extends the partitions on each day that the job runs', async ({ server, team }) => {

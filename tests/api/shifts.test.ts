@@ -7,6 +7,7 @@ import { HOUR_MS, MINUTE_MS } from '@waypost/domain/time';
 import { describe, expect } from 'vitest';
 import { test } from '../support/api-test';
 import { signInTestUser } from '../support/test-company';
+import { capturePushes } from '../support/test-pushes';
 import { connectTestSocket } from '../support/test-socket';
 import { buildFix, fetchOwnUser, getTimeMinutesAgo, postFixes, putShift } from '../support/test-tracking';
 
@@ -101,46 +102,42 @@ describe('automatic end', () => {
 });
 
 describe('stale position reminder', () => {
-  async function runJobAfterMinutes(server, minuteCount) {
+  async function captureRemindersAfterMinutes(server, user, minuteCount) {
     server.clock.advanceTime(minuteCount * MINUTE_MS);
-    await remindStaleEmployeesJob.run(server.context, {});
+    const pushes = await capturePushes(server, () => remindStaleEmployeesJob.run(server.context, {}));
+    return pushes.filter((push) => push.userId === user.id);
   }
 
-  async function countEnqueuedPushes(server, user) {
-    const { rowCount } = await server.pool.query("SELECT FROM pgboss.job WHERE data->>'userId' = $1", [
-      user.id,
+  test('is pushed after 10 minutes on shift without a fix', async ({ server, team: { employee } }) => {
+    await putShift(employee, true);
+    expect(await captureRemindersAfterMinutes(server, employee, 11)).toMatchObject([
+      { title: 'Your location is not updating', data: { type: 'shift' } },
     ]);
-    return rowCount;
-  }
-
-  test('is pushed after 10 minutes on shift without a fix', async ({ server, team }) => {
-    await putShift(team.employee, true);
-    await runJobAfterMinutes(server, 11);
-    await expect
-      .poll(() => server.pushSender.pushes.filter((push) => push.userId === team.employee.id))
-      .toMatchObject([{ title: 'Your location is not updating', data: { type: 'shift' } }]);
   });
 
-  test('is not sent while fixes arrive', async ({ server, team }) => {
-    await putShift(team.employee, true, getTimeMinutesAgo(server, 60));
-    await postFixes(team.employee, [buildFix()]);
-    await runJobAfterMinutes(server, 9);
-    expect(await countEnqueuedPushes(server, team.employee)).toBe(0);
+  test('is not sent while fixes arrive', async ({ server, team: { employee } }) => {
+    await putShift(employee, true, getTimeMinutesAgo(server, 60));
+    await postFixes(employee, [buildFix()]);
+    expect(await captureRemindersAfterMinutes(server, employee, 9)).toEqual([]);
   });
 
-  test('is not sent off shift', async ({ server, team }) => {
-    await putShift(team.employee, true);
-    await putShift(team.employee, false);
-    await runJobAfterMinutes(server, 11);
-    expect(await countEnqueuedPushes(server, team.employee)).toBe(0);
+  test('is not sent off shift', async ({ server, team: { employee } }) => {
+    await putShift(employee, true);
+    await putShift(employee, false);
+    expect(await captureRemindersAfterMinutes(server, employee, 11)).toEqual([]);
   });
 
-  test('is sent once per interruption', async ({ server, team }) => {
-    await putShift(team.employee, true);
-    await runJobAfterMinutes(server, 11);
-    await runJobAfterMinutes(server, 11);
-    await postFixes(team.employee, [buildFix({ at: getTimeMinutesAgo(server, 0) })]);
-    await runJobAfterMinutes(server, 11);
-    expect(await countEnqueuedPushes(server, team.employee)).toBe(2);
+  test('is not repeated during one interruption', async ({ server, team: { employee } }) => {
+    await putShift(employee, true);
+    await captureRemindersAfterMinutes(server, employee, 11);
+    expect(await captureRemindersAfterMinutes(server, employee, 11)).toEqual([]);
+  });
+
+  test('is sent again for a new interruption', async ({ server, team: { employee } }) => {
+    await putShift(employee, true);
+    await captureRemindersAfterMinutes(server, employee, 11);
+    server.clock.advanceTime(MINUTE_MS);
+    await postFixes(employee, [buildFix({ at: getTimeMinutesAgo(server, 0) })]);
+    expect(await captureRemindersAfterMinutes(server, employee, 11)).toHaveLength(1);
   });
 });
