@@ -4,7 +4,7 @@ import type { SearchState } from './search-state';
 import type { Stop } from './stop';
 
 /** The probability of skipping a position, so that equal removals can lead to different insertions. */
-const SKIP_PROBABILITY = 0.01;
+const SKIP_PROBABILITY = 0.05;
 
 /** The cheapest position found so far for `stop`. */
 interface Insertion {

@@ -10,8 +10,8 @@ import { SearchState } from './search-state';
 import type { Stop } from './stop';
 
 // Temperatures are multiples of the typical arc's travel time, so they suit any unit and any density.
-const INITIAL_TEMPERATURE = 2;
-const FINAL_TEMPERATURE = 0.05;
+const INITIAL_TEMPERATURE = 0.8;
+const FINAL_TEMPERATURE = 0.04;
 const ITERATIONS_PER_TEMPERATURE = 50;
 /** Below 1, because a job of high priority may take the only position that suits another. */
 const PRIORITY_ORDER_PROBABILITY = 0.7;
