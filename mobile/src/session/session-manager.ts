@@ -1,8 +1,11 @@
+import { SECOND_MS } from '@waypost/domain/time';
 import { ApiClient } from '../api/api-client';
 import { ObservableValue } from '../services/observable-value';
 import type { DeviceServices } from '../services/services';
 import { accountReceived } from '../store/account-slice';
+import { selectUnsentChangeCount } from '../store/queue/queue-selectors';
 import { startSessionWorkers } from '../sync/session-workers';
+import { countPendingFixes } from '../tracking/fix-buffer';
 import {
   deleteStoredSession,
   loadStoredSession,
@@ -12,6 +15,8 @@ import {
 import { openUserSession, type SessionEndReason, type SessionWorker, type UserSession } from './user-session';
 import { clearUserStorage } from './user-storage';
 
+const SEND_BEFORE_SIGN_OUT_TIMEOUT_MS = 20 * SECOND_MS;
+
 export type SessionState =
   | { status: 'loading' }
   | { status: 'storage_failed' }
@@ -19,11 +24,21 @@ export type SessionState =
   | { status: 'not_eligible'; storedSession: StoredSession; unsentChangeCount?: number }
   | { status: 'active'; session: UserSession };
 
+export interface UnsentWork {
+  changeCount: number;
+  fixCount: number;
+}
+
 interface RunningSession {
   storedSession: StoredSession;
   session: UserSession;
   workers: SessionWorker[];
   abortController: AbortController;
+}
+
+/** In order, because one worker turns drafts into mutations that a later one sends. */
+async function sendWorkInOrder(workers: SessionWorker[]): Promise<void> {
+  for (const worker of workers) await worker.sendUnsentWork?.();
 }
 
 /** Decides who is signed in, and starts and ends that user's session. */
@@ -57,6 +72,22 @@ export class SessionManager {
     const session = await this.startSession(storedSession);
     // The store may have restored an older account from this user's previous session.
     session.store.dispatch(accountReceived({ user, company }));
+  }
+
+  /** Makes one attempt to send the user's unsent work, and resolves with what remains. */
+  async sendUnsentWork(): Promise<UnsentWork> {
+    if (!this.runningSession) return { changeCount: 0, fixCount: 0 };
+    const { session, workers } = this.runningSession;
+    const { startTimer, shiftTracker, crashReporter } = this.services;
+    await new Promise<void>((resolve) => {
+      const cancelTimeout = startTimer(resolve, SEND_BEFORE_SIGN_OUT_TIMEOUT_MS);
+      void sendWorkInOrder(workers).catch(crashReporter.recordError).then(cancelTimeout).then(resolve);
+    });
+    const { buffer } = shiftTracker.getUserTracking(session.userId);
+    return {
+      changeCount: selectUnsentChangeCount(session.store.getState()),
+      fixCount: countPendingFixes(buffer.state.getValue()),
+    };
   }
 
   async signOut(): Promise<void> {
@@ -96,20 +127,23 @@ export class SessionManager {
     const stoppedSession = this.stopSession();
     if (!stoppedSession) return;
     const { storedSession, session, workers } = stoppedSession;
-    const { storage, crashReporter } = this.services;
+    const { storage, fileStore, crashReporter } = this.services;
+    const unsentChangeCount = selectUnsentChangeCount(session.store.getState());
 
     this.state.setValue({ status: 'loading' });
     await session.closeStorage();
     for (const worker of workers) await worker.handleSessionEnd?.(reason).catch(crashReporter.recordError);
     await deleteStoredSession(this.services).catch(crashReporter.recordError);
     // An invalid session keeps the user's data, so that unsent work is sent after the next sign-in.
-    if (reason !== 'session_invalid')
+    if (reason !== 'session_invalid') {
       await clearUserStorage(storage, session.userId).catch(crashReporter.recordError);
+      await fileStore.deleteAllFiles(session.userId).catch(crashReporter.recordError);
+    }
 
     this.state.setValue(
       reason === 'subscription_inactive'
-        ? { status: 'not_eligible', storedSession }
-        : { status: 'signed_out', endReason: reason },
+        ? { status: 'not_eligible', storedSession, unsentChangeCount }
+        : { status: 'signed_out', endReason: reason, unsentChangeCount },
     );
   }
 }

@@ -2,6 +2,7 @@ import { ApiClient, type SessionErrorCode } from '../api/api-client';
 import { loadServerClock, type ServerClock } from '../api/server-clock';
 import type { DeviceServices } from '../services/services';
 import { createUserStore, type UserStore } from '../store/create-store';
+import { SocketClient } from '../sync/realtime/socket-client';
 import type { StoredSession } from './stored-session';
 
 export type SessionEndReason = SessionErrorCode | 'signed_out';
@@ -12,6 +13,7 @@ export interface SessionScope {
   token: string;
   services: DeviceServices;
   api: ApiClient;
+  socket: SocketClient;
   clock: ServerClock;
   /** Aborted when the session ends or the app unmounts. */
   signal: AbortSignal;
@@ -38,6 +40,18 @@ export async function openUserSession(
 ): Promise<UserSession> {
   const clock = await loadServerClock(services);
   const api = new ApiClient(services, { token, clock, signal, onSessionError: endSession });
-  const scope: SessionScope = { userId: account.user.id, token, services, api, clock, signal, endSession };
+  // A socket that is slow to authenticate is refused too, so only an HTTP response ends the session.
+  const verifyAccess = (): void => void api.sendRequest({ url: '/me' }).catch(() => undefined);
+  const socket = new SocketClient(services, { token, onAccessRefused: verifyAccess });
+  const scope: SessionScope = {
+    userId: account.user.id,
+    token,
+    services,
+    api,
+    socket,
+    clock,
+    signal,
+    endSession,
+  };
   return { ...scope, ...(await createUserStore(scope, account)) };
 }

@@ -10,16 +10,16 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Account } from '@waypost/domain/auth';
-import { persistStore, REHYDRATE, type Persistor } from 'redux-persist';
+import { persistStore, REHYDRATE, type Persistor, type RehydrateAction } from 'redux-persist';
 import type { SessionScope } from '../session/user-session';
 import { createUserStorage } from '../session/user-storage';
 import { accountReceived } from './account-slice';
 import { GuardedStorage } from './guarded-storage';
-import { createRootReducer, type RootState } from './root-reducer';
+import { createRootReducer, isCacheKey, type RootState } from './root-reducer';
 import { serverApi } from './server-api';
 
 export interface ThunkExtra extends SessionScope {
-  /** Resolves when the persisted slices are on disk, and rejects when a write failed. */
+  /** Resolves when the persisted slices are on disk, and rejects when the user's work could not be written. */
   flushStorage: () => Promise<void>;
 }
 
@@ -33,11 +33,14 @@ export interface UserStore extends Pick<ThunkExtra, 'flushStorage'> {
   closeStorage: () => Promise<void>;
 }
 
+function isRehydrateAction(action: unknown): action is RehydrateAction {
+  return isAction(action) && action.type === REHYDRATE;
+}
+
 /** redux-persist reports a read, parse or migration failure only as `err` on its REHYDRATE action. */
-function collectRehydrationErrors(errors: unknown[]): Middleware {
+function collectRehydrationFailures(failures: RehydrateAction[]): Middleware {
   return () => (next) => (action) => {
-    if (isAction(action) && action.type === REHYDRATE && 'err' in action && action.err)
-      errors.push(action.err);
+    if (isRehydrateAction(action) && action.err) failures.push(action);
     return next(action);
   };
 }
@@ -50,35 +53,41 @@ function rehydrateStore(store: Store): Promise<Persistor> {
 
 export async function createUserStore(scope: SessionScope, account: Account): Promise<UserStore> {
   const { recordError } = scope.services.crashReporter;
-  const storage = new GuardedStorage(createUserStorage(scope.services.storage, scope.userId));
+  const userStorage = createUserStorage(scope.services.storage, scope.userId);
+  const cacheStorage = new GuardedStorage(userStorage);
+  const workStorage = new GuardedStorage(userStorage);
   const listeners = createListenerMiddleware<RootState, AppDispatch>({ onError: recordError });
-  const rehydrationErrors: unknown[] = [];
+  const rehydrationFailures: RehydrateAction[] = [];
 
   async function flushStorage(): Promise<void> {
     await persistor.flush();
-    await storage.flushWrites();
+    await workStorage.flushWrites();
   }
 
   async function closeStorage(): Promise<void> {
     await flushStorage().catch(recordError);
-    await storage.blockWrites();
+    await Promise.all([cacheStorage.blockWrites(), workStorage.blockWrites()]);
   }
 
   const extraArgument: ThunkExtra = { ...scope, flushStorage };
   const store = configureStore({
-    reducer: createRootReducer({ storage, writeFailHandler: recordError }),
+    reducer: createRootReducer({ cacheStorage, workStorage, writeFailHandler: recordError }),
     middleware: (getDefaultMiddleware) =>
       // Both development checks walk the whole state on every action, which stalls with thousands of tasks.
       getDefaultMiddleware({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false })
         .prepend(listeners.middleware)
-        .concat(serverApi.middleware, collectRehydrationErrors(rehydrationErrors)),
+        .concat(serverApi.middleware, collectRehydrationFailures(rehydrationFailures)),
   });
   store.dispatch(accountReceived(account));
 
   const persistor = await rehydrateStore(store);
-  if (rehydrationErrors.length > 0)
-    throw new Error('Reading the persisted state failed', { cause: rehydrationErrors[0] });
-  storage.allowWrites();
+  for (const { key, err } of rehydrationFailures) {
+    const error = new Error(`Reading the persisted slice ${key} failed`, { cause: err });
+    if (!isCacheKey(key)) throw error;
+    recordError(error);
+  }
+  cacheStorage.allowWrites();
+  workStorage.allowWrites();
   scope.signal.addEventListener('abort', listeners.clearListeners);
 
   return { store, startListening: listeners.startListening, flushStorage, closeStorage };

@@ -2,6 +2,13 @@ import { Mutex } from 'async-mutex';
 import type { Storage } from 'redux-persist';
 import type { KeyValueStorage } from '../services/services';
 
+/** Android writes a value of more than about 2 MB, but cannot read it back. */
+const MAX_VALUE_BYTES = 1_900_000;
+
+export function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
 /**
  * The storage of redux-persist, which by itself overwrites a key that it failed to read and ignores
  * failed writes. Here writes wait for `allowWrites`, and a failed write is repeated by `flushWrites`.
@@ -52,6 +59,11 @@ export class GuardedStorage implements Storage {
   }
 
   private async writeValue(key: string, value: string): Promise<void> {
+    const byteCount = countBytes(value);
+    if (byteCount > MAX_VALUE_BYTES)
+      throw new Error(
+        `The value of ${key} must have at most ${MAX_VALUE_BYTES} bytes, received ${byteCount}`,
+      );
     await this.storage.setItem(key, value);
     if (this.unwrittenValues.get(key) === value) this.unwrittenValues.delete(key);
   }

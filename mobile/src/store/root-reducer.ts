@@ -1,34 +1,78 @@
 import { combineReducers, type Reducer, type StateFromReducersMapObject } from '@reduxjs/toolkit';
-import { persistReducer, type PersistConfig } from 'redux-persist';
+import { persistReducer, type PersistConfig, type Storage } from 'redux-persist';
 import { accountSlice } from './account-slice';
+import { chatDraftsSlice } from './chat/chat-drafts-slice';
+import { chatSlice } from './chat/chat-slice';
+import { chatStatusSlice } from './chat/chat-status-slice';
+import { chatStorageTransforms } from './chat/chat-storage';
 import { draftsSlice } from './drafts-slice';
+import { employeeTasksSlice } from './employee-tasks/employee-tasks-slice';
+import { employeeTasksStorageOptions } from './employee-tasks/task-storage';
+import { queueProgressSlice } from './queue/queue-progress-slice';
+import { queueSlice } from './queue/queue-slice';
 import { serverApi } from './server-api';
 
 /** The format of the persisted slices. A change to one raises it and adds a redux-persist migration. */
 const STORAGE_FORMAT_VERSION = 1;
 
-/** Each is stored under its own key, so that an oversized cache cannot make the mutation queue unreadable. */
-const persistedReducers = {
+/** Copies of server data. One that cannot be read starts empty, and one that cannot be written stops nothing. */
+const cacheReducers = {
   account: accountSlice.reducer,
+  employeeTasks: employeeTasksSlice.reducer,
+  chat: chatSlice.reducer,
+};
+
+/** The user's work that exists only on this phone. No session starts until all of it has been read. */
+const workReducers = {
+  queue: queueSlice.reducer,
   drafts: draftsSlice.reducer,
+  chatDrafts: chatDraftsSlice.reducer,
 };
 
 const transientReducers = {
   [serverApi.reducerPath]: serverApi.reducer,
+  queueProgress: queueProgressSlice.reducer,
+  chatStatus: chatStatusSlice.reducer,
 };
 
-export type RootState = StateFromReducersMapObject<typeof persistedReducers & typeof transientReducers>;
+const STORAGE_OPTIONS_BY_KEY: Record<string, Pick<PersistConfig<unknown>, 'transforms' | 'whitelist'>> = {
+  employeeTasks: employeeTasksStorageOptions,
+  chat: { transforms: chatStorageTransforms },
+};
 
-type StorageOptions = Pick<PersistConfig<unknown>, 'storage' | 'writeFailHandler'>;
+export type RootState = StateFromReducersMapObject<
+  typeof cacheReducers & typeof workReducers & typeof transientReducers
+>;
 
-export function createRootReducer(options: StorageOptions): Reducer<RootState> {
-  const wrappedEntries = Object.entries(persistedReducers).map(([key, reducer]) => [
-    key,
+interface PersistenceOptions {
+  cacheStorage: Storage;
+  workStorage: Storage;
+  writeFailHandler: (error: unknown) => void;
+}
+
+export function isCacheKey(key: string): boolean {
+  return key in cacheReducers;
+}
+
+export function createRootReducer({
+  cacheStorage,
+  workStorage,
+  writeFailHandler,
+}: PersistenceOptions): Reducer<RootState> {
+  /** Each slice is stored under its own key. */
+  function persistReducers<Reducers extends object>(reducers: Reducers, storage: Storage): Reducers {
     // The default timeout would continue with the initial state after 5 s and overwrite the stored one.
-    persistReducer({ ...options, key, version: STORAGE_FORMAT_VERSION, timeout: 0 }, reducer as Reducer),
-  ]);
+    const config = { storage, writeFailHandler, version: STORAGE_FORMAT_VERSION, timeout: 0 };
+    const entries = Object.entries(reducers).map(([key, reducer]) => [
+      key,
+      persistReducer({ ...config, ...STORAGE_OPTIONS_BY_KEY[key], key }, reducer as Reducer),
+    ]);
+    return Object.fromEntries(entries) as Reducers;
+  }
+
   return combineReducers({
-    ...(Object.fromEntries(wrappedEntries) as typeof persistedReducers),
+    ...persistReducers(cacheReducers, cacheStorage),
+    ...persistReducers(workReducers, workStorage),
     ...transientReducers,
   });
 }
