@@ -1,5 +1,6 @@
 import type { CheckInState } from '@waypost/domain/check-in';
 import type { Priority } from '@waypost/domain/task';
+import type { FailedVisitReason } from '@waypost/domain/task-event';
 import type { TaskStatus } from '@waypost/domain/task-status';
 import type { ChipProps } from '../ui';
 
@@ -24,4 +25,13 @@ export const CHECK_IN_APPEARANCES: Record<CheckInState, ChipProps> = {
   pending: { label: 'To review', icon: 'time', color: 'warning' },
   confirmed: { label: 'Confirmed', icon: 'checkmark-circle', color: 'success' },
   rejected: { label: 'Rejected', icon: 'close-circle', color: 'error' },
+};
+
+export const FAILED_VISIT_LABELS: Record<FailedVisitReason, string> = {
+  client_absent: 'Client not there',
+  no_access: 'No access',
+  wrong_address: 'Wrong address',
+  client_refused: 'Client refused',
+  missing_parts: 'Missing parts',
+  other: 'Something else',
 };

@@ -1,0 +1,115 @@
+import { calculateDistanceM, type Point } from '@waypost/domain/geo';
+import type { Task } from '@waypost/domain/task';
+import { isOpenStatus } from '@waypost/domain/task-status';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Formatter } from '../../format/formatter';
+import { useFormatter } from '../../hooks/use-formatter';
+import { useAppSelector } from '../../store/hooks';
+import { selectTaskMutations } from '../../store/queue/queue-selectors';
+import { DeliveryChip, getDeliveryAppearance } from '../queue/DeliveryChip';
+import { Card, Chip, Icon, Row, spacing, Text, Touchable, type ChipProps } from '../ui';
+import { PRIORITY_APPEARANCES, STATUS_APPEARANCES } from './task-appearance';
+import { PriorityLabel, StatusChip } from './TaskChips';
+
+interface TaskCardProps {
+  task: Task;
+  /** The employee's position, for the distance to an open task. */
+  position: Point | null;
+  /** Adds the window's date, where no heading gives it. */
+  showsDate?: boolean;
+  onPress: () => void;
+}
+
+function listNotes({ plannedArrival, failedVisitAt, checkInState }: Task, formatter: Formatter): ChipProps[] {
+  const notes: ChipProps[] = [];
+  if (plannedArrival)
+    notes.push({ label: `Planned ${formatter.formatTime(plannedArrival)}`, icon: 'flag', color: 'accent' });
+  if (checkInState === 'rejected')
+    notes.push({ label: 'Check-in rejected', icon: 'close-circle', color: 'error' });
+  if (failedVisitAt) notes.push({ label: "Couldn't complete", icon: 'hand-left', color: 'error' });
+  return notes;
+}
+
+/** One of the employee's tasks. `children` are buttons below it. */
+export function TaskCard({
+  task,
+  position,
+  showsDate,
+  onPress,
+  children,
+}: PropsWithChildren<TaskCardProps>): ReactNode {
+  const formatter = useFormatter();
+  const firstMutation = useAppSelector((state) => selectTaskMutations(state, task.id)[0]);
+  const isOpen = isOpenStatus(task.status);
+  const datePrefix = showsDate
+    ? `${formatter.formatDate(formatter.getDate(task.windowStart), 'short')}, `
+    : '';
+  const windowText = datePrefix + formatter.formatWindow(task);
+  const distanceText =
+    isOpen && position ? formatter.formatDistance(calculateDistanceM(position, task)) : null;
+  const notes = isOpen ? listNotes(task, formatter) : [];
+  const labelParts = [
+    task.title,
+    STATUS_APPEARANCES[task.status].label,
+    firstMutation && getDeliveryAppearance(firstMutation).label,
+    windowText,
+    `${PRIORITY_APPEARANCES[task.priority].label} priority`,
+    task.address,
+    distanceText,
+    ...notes.map(({ label }) => label),
+  ];
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        label={labelParts.filter(Boolean).join(', ')}
+        onPress={() => onPress()}
+        style={styles.summary}
+      >
+        <Row justify="space-between" align="flex-start">
+          <Row flex wrap style={styles.schedule}>
+            <Text variant="secondaryStrong">{windowText}</Text>
+            {task.priority !== 'normal' && <PriorityLabel priority={task.priority} />}
+          </Row>
+          <StatusChip status={task.status} />
+        </Row>
+        <Text
+          variant="cardTitle"
+          color={isOpen || firstMutation ? 'text' : 'secondaryText'}
+          numberOfLines={2}
+        >
+          {task.title}
+        </Text>
+        <Row justify="space-between" gap="md">
+          <Row flex gap="xs">
+            <Icon name="location-outline" size={15} />
+            <Text variant="secondary" numberOfLines={1}>
+              {task.address}
+            </Text>
+          </Row>
+          {firstMutation ? (
+            <DeliveryChip mutation={firstMutation} />
+          ) : (
+            <Text variant="secondary">{distanceText}</Text>
+          )}
+        </Row>
+        {notes.length > 0 && (
+          <Row wrap>
+            {notes.map((note) => (
+              <Chip key={note.label} isPlain {...note} />
+            ))}
+          </Row>
+        )}
+      </Touchable>
+      {children ? <Row style={styles.actions}>{children}</Row> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  summary: { gap: 6, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  schedule: { rowGap: 0, paddingTop: 3 },
+  actions: { paddingHorizontal: spacing.lg, paddingBottom: 14 },
+});
