@@ -14,7 +14,7 @@ function FittedPhoto({ mediaId }: { mediaId: string }): ReactNode {
   const { width, height } = useWindowDimensions();
   const [aspectRatio, setAspectRatio] = useState(1);
   return (
-    <View accessible role="img" aria-label="Photo" style={fitContainer(aspectRatio, { width, height })}>
+    <View accessible style={fitContainer(aspectRatio, { width, height })}>
       <Photo
         mediaId={mediaId}
         variant="content"
