@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { buildErrorResponse } from '../support/api-client';
 import { test } from '../support/api-test';
@@ -84,6 +85,11 @@ describe('creating a task', () => {
       expect(await postTask(team.dispatcher, { assigneeId: user.id })).toMatchObject(INVALID_INPUT_RESPONSE);
     },
   );
+
+  test('returns 404 for an unknown siteId', async ({ team }) => {
+    const response = await postTask(team.dispatcher, { siteId: randomUUID() });
+    expect(response).toMatchObject(buildErrorResponse(404, 'not_found'));
+  });
 
   test('returns 404 for an assignee of another company', async ({ server, team }) => {
     const otherTeam = await createTestCompany(server);

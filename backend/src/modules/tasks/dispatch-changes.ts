@@ -158,6 +158,7 @@ export function buildReplacement(
   cancellation.task.replacedByTaskId = creation.task.id;
   cancellation.event.details.replacedByTaskNumber = taskNumber;
   creation.task.replacesTaskId = task.id;
+  creation.task.seriesId = task.seriesId;
   creation.task.hasConflictingWork = task.hasConflictingWork;
   creation.event.details.replacesTaskNumber = task.number;
   return [cancellation, creation];
