@@ -13,6 +13,9 @@ ALTER TABLE tasks
     )
   ) STORED,
   ADD COLUMN title_sort_key text NOT NULL GENERATED ALWAYS AS (normalize_search_text(title)) STORED,
+  ADD COLUMN unfinished_sort_key integer NOT NULL GENERATED ALWAYS AS (
+    CASE WHEN status IN ('completed', 'cancelled') THEN 1 ELSE 0 END
+  ) STORED,
   ADD COLUMN priority_sort_key integer NOT NULL GENERATED ALWAYS AS (
     CASE priority WHEN 'urgent' THEN 0 WHEN 'high' THEN 1 WHEN 'normal' THEN 2 ELSE 3 END
   ) STORED,
@@ -22,9 +25,10 @@ ALTER TABLE tasks
 
 CREATE INDEX tasks_search_idx ON tasks USING gin (search_text gin_trgm_ops);
 
--- One index per sortable column.
+-- One index per sort order.
 CREATE INDEX tasks_title_sort_idx ON tasks (company_id, title_sort_key, window_start, number);
 CREATE INDEX tasks_status_sort_idx ON tasks (company_id, status, window_start, number);
+CREATE INDEX tasks_unfinished_sort_idx ON tasks (company_id, unfinished_sort_key, window_start, number);
 CREATE INDEX tasks_priority_sort_idx ON tasks (company_id, priority_sort_key, window_start, number);
 CREATE INDEX tasks_check_in_sort_idx ON tasks (company_id, check_in_sort_key, window_start, number);
 CREATE INDEX tasks_assignee_sort_idx

@@ -48,9 +48,14 @@ const taskFiltersSchema = z
   .partial();
 export type TaskFilters = z.infer<typeof taskFiltersSchema>;
 
-/** Ascending order starts with the urgent priority and the pending check-in. Ties follow windowStart. */
+/**
+ * Ascending order starts with the urgent priority, the pending check-in, and for `unfinished` the tasks
+ * that are neither completed nor cancelled. Ties follow windowStart.
+ */
 const taskSortSchema = z.object({
-  sortBy: z.enum(['title', 'assignee', 'status', 'priority', 'window', 'checkIn']).default('window'),
+  sortBy: z
+    .enum(['title', 'assignee', 'status', 'priority', 'window', 'checkIn', 'unfinished'])
+    .default('window'),
   sortDirection: z.enum(['asc', 'desc']).default('asc'),
 });
 export type TaskSort = z.infer<typeof taskSortSchema>;

@@ -135,6 +135,7 @@ describe.for([
   { sortBy: 'status', titles: ['Fan', 'air', 'Évier', 'gas'] },
   { sortBy: 'priority', titles: ['Évier', 'gas', 'Fan', 'air'] },
   { sortBy: 'window', titles: ['air', 'gas', 'Fan', 'Évier'] },
+  { sortBy: 'unfinished', titles: ['air', 'Fan', 'Évier', 'gas'] },
   { sortBy: 'checkIn', titles: ['gas', 'air', 'Fan', 'Évier'] },
 ])('sorting by $sortBy', ({ sortBy, titles }) => {
   async function createSortableTasks(team) {

@@ -30,6 +30,7 @@ const SORT_KEYS: Record<TaskSortColumn, { column: string; schema: z.ZodType<Sort
   priority: { column: 'priority_sort_key', schema: z.int32() },
   window: { column: 'window_start', schema: timestampSchema },
   checkIn: { column: 'check_in_sort_key', schema: z.int32() },
+  unfinished: { column: 'unfinished_sort_key', schema: z.int32() },
 };
 
 /**

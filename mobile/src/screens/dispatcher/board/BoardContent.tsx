@@ -1,14 +1,14 @@
 import type { Task } from '@waypost/domain/task';
-import type { TaskSort } from '@waypost/domain/task-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner, ErrorState, sizes, spacing, useBottomInset } from '../../../components/ui';
-import { NoMatchesState } from './BoardEmptyStates';
+import { Banner, spacing, useBottomInset } from '../../../components/ui';
+import { LoadErrorState, NoMatchesState } from './BoardEmptyStates';
 import type { SelectionAction } from './bulk-actions/selected-tasks';
 import { SelectionBar } from './bulk-actions/SelectionBar';
 import type { TaskSelection } from './bulk-actions/use-task-selection';
 import type { BoardFilterState } from './filters/use-board-filters';
 import { NewTaskButton } from './NewTaskButton';
+import { DEFAULT_SORT } from './table/TableHeader';
 import { TableSkeleton } from './table/TableSkeleton';
 import { TaskTable } from './table/TaskTable';
 import { useTaskPages } from './use-task-pages';
@@ -29,19 +29,17 @@ export function BoardContent({
   onReschedule,
 }: BoardContentProps): ReactNode {
   const bottomInset = useBottomInset();
-  const [sort, setSort] = useState<TaskSort>({ sortBy: 'window', sortDirection: 'asc' });
+  const [sort, setSort] = useState(DEFAULT_SORT);
   const query = { ...filterState.taskFilters, ...sort };
   const pages = useTaskPages(query);
   const hasFailed = pages.error !== undefined;
   const retry = (): void => void pages.refreshPages();
 
   if (!pages.tasks) {
-    return hasFailed ? (
-      <ErrorState title="Couldn’t load the tasks" error={pages.error} onRetry={retry} />
-    ) : (
-      <TableSkeleton />
-    );
+    return hasFailed ? <LoadErrorState error={pages.error} onRetry={retry} /> : <TableSkeleton />;
   }
+  if (pages.tasks.length === 0) return <NoMatchesState filterState={filterState} />;
+
   return (
     <>
       {hasFailed && (
@@ -54,19 +52,16 @@ export function BoardContent({
           />
         </View>
       )}
-      {pages.tasks.length === 0 ? (
-        <NoMatchesState filterState={filterState} />
-      ) : (
-        <TaskTable
-          pages={pages}
-          queryKey={JSON.stringify(query)}
-          selection={selection}
-          sort={sort}
-          bottomInset={bottomInset + sizes.control + spacing.xxl}
-          onSortChange={setSort}
-          onReschedule={onReschedule}
-        />
-      )}
+
+      <TaskTable
+        pages={pages}
+        queryKey={JSON.stringify(query)}
+        selection={selection}
+        sort={sort}
+
+        onSortChange={setSort}
+        onReschedule={onReschedule}
+      />
       <View style={[styles.floatingActions, { bottom: bottomInset + spacing.md }]}>
         {selection.isActive ? (
           <SelectionBar selectedCount={selection.tasks.length} onAction={onSelectionAction} />

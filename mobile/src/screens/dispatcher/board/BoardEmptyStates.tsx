@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button, EmptyState, sizes } from '../../../components/ui';
+import { Button, EmptyState, ErrorState, Row } from '../../../components/ui';
 import { selectUser } from '../../../store/account-slice';
 import { useAppSelector } from '../../../store/hooks';
 import type { BoardFilterState } from './filters/use-board-filters';
 import { NewTaskButton } from './NewTaskButton';
 
-/** The Board's header leaves too little height for an EmptyState on a small phone. */
-function ScrollingEmptyState(props: ComponentProps<typeof EmptyState>): ReactNode {
+/** The Board's header can leave too little height for these states on a small phone. */
+function ScrollingArea({ children }: PropsWithChildren): ReactNode {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <EmptyState {...props} />
+      {children}
     </ScrollView>
   );
 }
@@ -21,49 +21,54 @@ export function NoTasksState(): ReactNode {
   const navigation = useNavigation();
   const isAdmin = useAppSelector((state) => selectUser(state).isAdmin);
   return (
-    <ScrollingEmptyState
-      icon="clipboard-outline"
-      title="No tasks"
-      message="Create your first task and assign it to someone in the field."
-    >
-      <NewTaskButton />
-      {isAdmin && (
-        <Button
-          variant="secondary"
-          label="Invite your team"
-          onPress={() => navigation.navigate('DispatcherTabs', { screen: 'Team' })}
-        />
-      )}
-    </ScrollingEmptyState>
+    <ScrollingArea>
+      <EmptyState
+        icon="clipboard-outline"
+        title="No tasks"
+        message="Create your first task and assign it to someone in the field."
+      >
+        <NewTaskButton />
+        {isAdmin && (
+          <Button
+            variant="secondary"
+            label="Invite your team"
+            onPress={() => navigation.navigate('DispatcherTabs', { screen: 'Team' })}
+          />
+        )}
+      </EmptyState>
+    </ScrollingArea>
   );
 }
 
 /** For a company whose tasks are all outside the current filters. */
 export function NoMatchesState({ filterState }: { filterState: BoardFilterState }): ReactNode {
-  if (filterState.isFiltered) {
-    return (
-      <ScrollingEmptyState
-        icon="funnel-outline"
-        title="Nothing matches these filters"
-        message="Try other dates, or fewer filters."
-      >
-        <Button variant="secondary" label="Clear filters" onPress={() => filterState.resetFilters()} />
-      </ScrollingEmptyState>
-    );
-  }
+  const { isFiltered, resetFilters } = filterState;
   return (
-    <ScrollingEmptyState
-      icon="calendar-clear-outline"
-      title="Nothing planned for today"
-      message="Your tasks are all on other dates."
-    >
-      <Button
-        variant="secondary"
-        label="Show all dates"
-        onPress={() => filterState.updateFilters({ dateRange: {} })}
-      />
-    </ScrollingEmptyState>
+    <ScrollingArea>
+      <EmptyState
+        icon={isFiltered ? 'funnel-outline' : 'calendar-clear-outline'}
+        title={isFiltered ? 'Nothing matches these filters' : 'Nothing planned for today'}
+        message={isFiltered ? 'Try other dates, or fewer filters.' : 'Your tasks are all on other dates.'}
+      >
+        <Row wrap justify="center">
+          {isFiltered ? (
+            <Button variant="secondary" label="Clear filters" onPress={resetFilters} />
+          ) : (
+            <Button variant="secondary" label="Show all" onPress={() => resetFilters({ dateRange: {} })} />
+          )}
+          <NewTaskButton />
+        </Row>
+      </EmptyState>
+    </ScrollingArea>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: sizes.control } });
+export function LoadErrorState(props: { error: unknown; onRetry: () => void }): ReactNode {
+  return (
+    <ScrollingArea>
+      <ErrorState title="Couldn’t load the tasks" {...props} />
+    </ScrollingArea>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

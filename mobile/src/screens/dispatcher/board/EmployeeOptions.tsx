@@ -1,21 +1,19 @@
+import type { Point } from '@waypost/domain/geo';
 import type { TeamMember } from '@waypost/domain/user';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { describeError } from '../../../api/describe-error';
-import { Avatar, Banner, Column, OptionRow, SearchField, Skeleton, Text } from '../../../components/ui';
-import { formatCount } from '../../../format/text';
+import { EmployeeOption, rankByDistance } from '../../../components/tasks/EmployeeOption';
+import { Banner, Column, SearchField, Skeleton, Text } from '../../../components/ui';
+import { useNow } from '../../../hooks/use-now';
 import { useListUsersQuery } from '../../../store/users-api';
 
 const MIN_SEARCHABLE_COUNT = 8;
 const MAX_VISIBLE_COUNT = 40;
 
-function describeEmployee({ active, shiftOn, openTaskCount }: TeamMember): string {
-  const workload = formatCount(openTaskCount, 'open task');
-  if (!active) return `${workload} · deactivated`;
-  return shiftOn ? `${workload} · on shift` : workload;
-}
-
 interface EmployeeOptionsProps {
+  /** Orders the list by distance from this point. */
+  site?: Point;
   isListed: (user: TeamMember) => boolean;
   emptyMessage: string;
   selectedId?: string;
@@ -24,12 +22,14 @@ interface EmployeeOptionsProps {
 
 /** A sheet's list of employees to choose one from. */
 export function EmployeeOptions({
+  site,
   isListed,
   emptyMessage,
   selectedId,
   onSelect,
 }: EmployeeOptionsProps): ReactNode {
   const { data: users, error, refetch } = useListUsersQuery();
+  const now = useNow();
   const [searchText, setSearchText] = useState('');
 
   if (!users && error) {
@@ -48,7 +48,9 @@ export function EmployeeOptions({
   if (employees.length === 0) return <Banner severity="info" message={emptyMessage} />;
 
   const searchTerm = searchText.trim().toLowerCase();
-  const matches = employees.filter(({ displayName }) => displayName.toLowerCase().includes(searchTerm));
+  const matches = rankByDistance(employees, site, now).filter(({ displayName }) =>
+    displayName.toLowerCase().includes(searchTerm),
+  );
   return (
     <Column gap="sm">
       {employees.length >= MIN_SEARCHABLE_COUNT && (
@@ -56,11 +58,10 @@ export function EmployeeOptions({
       )}
       <View role="radiogroup" aria-label="Employees">
         {matches.slice(0, MAX_VISIBLE_COUNT).map((employee) => (
-          <OptionRow
+          <EmployeeOption
             key={employee.id}
-            title={employee.displayName}
-            subtitle={describeEmployee(employee)}
-            leading={<Avatar name={employee.displayName} />}
+            employee={employee}
+            now={now}
             isSelected={employee.id === selectedId}
             onPress={() => onSelect(employee)}
           />

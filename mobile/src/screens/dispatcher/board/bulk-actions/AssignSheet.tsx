@@ -2,10 +2,16 @@ import { isReplacedByAssignment } from '@waypost/domain/bulk-actions';
 import { isAssignable, type User } from '@waypost/domain/user';
 import { useState, type ReactNode } from 'react';
 import { Banner } from '../../../../components/ui';
-import { formatCount, getFirstName } from '../../../../format/text';
+import { getFirstName } from '../../../../format/text';
 import { EmployeeOptions } from '../EmployeeOptions';
 import { BulkActionSheet } from './BulkActionSheet';
-import { listTaskVersions, summarizeTitles, type SelectionSheetProps } from './selected-tasks';
+import {
+  formatActionLabel,
+  formatSubset,
+  listTaskVersions,
+  summarizeTitles,
+  type SelectionSheetProps,
+} from './selected-tasks';
 
 export function AssignSheet({ tasks, ...callbacks }: SelectionSheetProps): ReactNode {
   const [assignee, setAssignee] = useState<User | null>(null);
@@ -13,7 +19,7 @@ export function AssignSheet({ tasks, ...callbacks }: SelectionSheetProps): React
 
   return (
     <BulkActionSheet
-      title={`Assign ${formatCount(tasks.length, 'task')}`}
+      title={formatActionLabel('Assign', tasks)}
       subtitle={summarizeTitles(tasks)}
       action={assignee && { type: 'assign', tasks: listTaskVersions(tasks), assigneeId: assignee.id }}
       submitLabel={assignee ? `Assign to ${getFirstName(assignee.displayName)}` : 'Choose an employee'}
@@ -22,11 +28,12 @@ export function AssignSheet({ tasks, ...callbacks }: SelectionSheetProps): React
       {replacedCount > 0 && (
         <Banner
           severity="info"
-          message={`${formatCount(replacedCount, 'task is', 'tasks are')} already accepted, and will be cancelled and created again for the new employee.`}
+          message={`${formatSubset(replacedCount, tasks)} already accepted, and will be cancelled and created again for the new employee.`}
         />
       )}
       <EmployeeOptions
         isListed={isAssignable}
+        site={tasks.length === 1 ? tasks[0] : undefined}
         emptyMessage="There are no active employees. An admin can invite them from Team."
         selectedId={assignee?.id}
         onSelect={setAssignee}

@@ -1,4 +1,4 @@
-import type { BulkActionResponse, SkippedTask } from '@waypost/domain/bulk-actions';
+import type { SkippedTask } from '@waypost/domain/bulk-actions';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
@@ -70,17 +70,18 @@ export function BulkActionSheet({
   const { showToast } = useOverlay();
   const addClientId = useClientId();
   const [applyBulkAction] = useApplyBulkActionMutation();
-  const [partialResult, setPartialResult] = useState<BulkActionResponse & { summary: string }>();
+  const [partialResult, setPartialResult] = useState<{ summary: string; skippedTasks: SkippedTask[] }>();
 
   const submission = useAsyncAction(async () => {
     if (!action) return;
-    const response = await applyBulkAction(addClientId(action)).unwrap();
-    const summary = `${formatCount(response.appliedCount, 'task')} ${RESULT_VERBS[action.type]}`;
-    if (response.skippedTasks.length > 0) {
+    const { appliedCount, skippedTasks } = await applyBulkAction(addClientId(action)).unwrap();
+    const verb = RESULT_VERBS[action.type];
+    const summary = `${formatCount(appliedCount, 'task')} ${verb}`;
+    if (skippedTasks.length > 0) {
       playHaptic('warning');
-      setPartialResult({ ...response, summary });
+      setPartialResult({ summary, skippedTasks });
     } else {
-      showToast(summary);
+      showToast(appliedCount === 1 ? `Task ${verb}` : summary);
       onDone();
     }
   });

@@ -1,13 +1,17 @@
 import { MAX_TEXT_LENGTH } from '@waypost/domain/limits';
 import { useState, type ReactNode } from 'react';
 import { Banner, TextField } from '../../../../components/ui';
-import { formatCount } from '../../../../format/text';
 import { BulkActionSheet } from './BulkActionSheet';
-import { listTaskVersions, summarizeTitles, type SelectionSheetProps } from './selected-tasks';
+import {
+  formatActionLabel,
+  listTaskVersions,
+  summarizeTitles,
+  type SelectionSheetProps,
+} from './selected-tasks';
 
 export function CancelSheet({ tasks, ...callbacks }: SelectionSheetProps): ReactNode {
   const [reason, setReason] = useState('');
-  const label = `Cancel ${formatCount(tasks.length, 'task')}`;
+  const label = formatActionLabel('Cancel', tasks);
 
   return (
     <BulkActionSheet

@@ -3,11 +3,16 @@ import { addDays } from '@waypost/domain/time';
 import { useState, type ReactNode } from 'react';
 import { DateTimeField } from '../../../../components/inputs/DateTimeField';
 import { Banner, SegmentedControl } from '../../../../components/ui';
-import { formatCount } from '../../../../format/text';
 import { useFormatter } from '../../../../hooks/use-formatter';
 import { useNow } from '../../../../hooks/use-now';
 import { BulkActionSheet } from './BulkActionSheet';
-import { listTaskVersions, summarizeTitles, type SelectionSheetProps } from './selected-tasks';
+import {
+  formatActionLabel,
+  formatSubset,
+  listTaskVersions,
+  summarizeTitles,
+  type SelectionSheetProps,
+} from './selected-tasks';
 
 const DEFAULT_START_TIME = '09:00';
 
@@ -29,7 +34,7 @@ export function RescheduleSheet({ tasks, ...callbacks }: SelectionSheetProps): R
 
   return (
     <BulkActionSheet
-      title={`Reschedule ${formatCount(tasks.length, 'task')}`}
+      title={formatActionLabel('Reschedule', tasks)}
       subtitle={summarizeTitles(tasks)}
       action={isPastDate ? null : { type: 'reschedule', tasks: listTaskVersions(tasks), ...schedule }}
       submitLabel={`Move to ${formatter.formatDate(date)}`}
@@ -60,7 +65,7 @@ export function RescheduleSheet({ tasks, ...callbacks }: SelectionSheetProps): R
       {replacedCount > 0 && (
         <Banner
           severity="info"
-          message={`${formatCount(replacedCount, 'visit was', 'visits were')} already attempted. That stays in history, and the employee gets a new task.`}
+          message={`${formatSubset(replacedCount, tasks)} already attempted. That stays in history, and the employee gets a new task.`}
         />
       )}
     </BulkActionSheet>

@@ -18,6 +18,14 @@ const DIRECTIONS = {
   desc: { icon: 'arrow-down', label: 'descending' },
 } as const;
 
+export const DEFAULT_SORT: TaskSort = { sortBy: 'unfinished', sortDirection: 'asc' };
+
+/** Taps on one column cycle through ascending, descending and the default order. */
+function getNextSort(sort: TaskSort, column: TaskSortColumn): TaskSort {
+  if (sort.sortBy !== column) return { sortBy: column, sortDirection: 'asc' };
+  return sort.sortDirection === 'asc' ? { sortBy: column, sortDirection: 'desc' } : DEFAULT_SORT;
+}
+
 export interface SortProps {
   sort: TaskSort;
   onSortChange: (sort: TaskSort) => void;
@@ -34,7 +42,7 @@ function SortButton({
   return (
     <Touchable
       label={direction ? `Sort by ${label}, now ${DIRECTIONS[direction].label}` : `Sort by ${label}`}
-      onPress={() => onSortChange({ sortBy: name, sortDirection: direction === 'asc' ? 'desc' : 'asc' })}
+      onPress={() => onSortChange(getNextSort(sort, name))}
       style={styles.sortButton}
     >
       <Text variant="overline" color={direction ? 'accent' : 'secondaryText'} numberOfLines={1}>

@@ -11,8 +11,6 @@ export interface CellProps {
   task: Task;
   /** Undefined without an assignee, and while the users are loading. */
   assigneeName: string | undefined;
-  /** The date of windowStart, such as "Today". */
-  dateLabel: string;
 }
 
 function AssigneeCell({ task, assigneeName }: CellProps): ReactNode {
@@ -39,14 +37,18 @@ function PriorityCell({ task }: CellProps): ReactNode {
   return <PriorityLabel priority={task.priority} />;
 }
 
-function WindowCell({ task, dateLabel }: CellProps): ReactNode {
+function WindowCell({ task: { windowStart, windowEnd } }: CellProps): ReactNode {
   const formatter = useFormatter();
+  const endDate = formatter.getDate(windowEnd);
   return (
     <>
       <Text variant="secondary" color="text">
-        {formatter.formatWindow(task)}
+        {formatter.formatTime(windowStart)}
       </Text>
-      <Text variant="secondary">{dateLabel}</Text>
+      <Text variant="secondary">to {formatter.formatTime(windowEnd)}</Text>
+      {endDate !== formatter.getDate(windowStart) && (
+        <Text variant="secondary">on {formatter.formatDate(endDate, 'short')}</Text>
+      )}
     </>
   );
 }

@@ -26,9 +26,14 @@ import { PinnedCell, TableCell } from './TableCell';
 import { listTaskFlags } from './task-flags';
 import { CELL_COMPONENTS, type CellProps } from './TaskCells';
 
+interface RowContent extends CellProps {
+  /** The date of windowStart, such as "Today". */
+  dateLabel: string;
+}
+
 /** The whole row as one sentence, for screen readers. */
 function describeRow(
-  { task, assigneeName, dateLabel }: CellProps,
+  { task, assigneeName, dateLabel }: RowContent,
   flags: ChipProps[],
   formatter: Formatter,
 ): string {
@@ -50,7 +55,7 @@ function SelectionMark({ isSelected, isClosed }: { isSelected: boolean; isClosed
   return isSelected ? <Icon name="checkbox" color="accent" /> : <Icon name="square-outline" />;
 }
 
-interface TaskRowProps extends CellProps {
+interface TaskRowProps extends RowContent {
   layout: TableLayout;
   timingFlag: ChipProps | null;
   isToday: boolean;
@@ -70,11 +75,11 @@ export const TaskRow = memo(function TaskRow({
   onOpen,
   onToggle,
   onReschedule,
-  ...cellProps
+  ...content
 }: TaskRowProps): ReactNode {
   const styles = useStyles();
   const formatter = useFormatter();
-  const { task, dateLabel } = cellProps;
+  const { task, assigneeName, dateLabel } = content;
   const flags = listTaskFlags(task, timingFlag);
   const isClosed = isClosedStatus(task.status);
   const background = isSelected ? styles.selectedBackground : styles.background;
@@ -82,7 +87,7 @@ export const TaskRow = memo(function TaskRow({
   return (
     <View style={styles.row}>
       <Touchable
-        label={describeRow(cellProps, flags, formatter)}
+        label={describeRow(content, flags, formatter)}
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelecting ? isSelected : undefined}
         disabled={isSelecting && isClosed && !isSelected}
@@ -112,7 +117,7 @@ export const TaskRow = memo(function TaskRow({
           const Cell = CELL_COMPONENTS[name];
           return (
             <TableCell key={name} width={width}>
-              <Cell {...cellProps} />
+              <Cell task={task} assigneeName={assigneeName} />
             </TableCell>
           );
         })}

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { Task } from '@waypost/domain/task';
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { PullToRefresh } from '../../../../components/ui';
+import { PullToRefresh, sizes, spacing, useBottomInset } from '../../../../components/ui';
 import { useFormatter } from '../../../../hooks/use-formatter';
 import { useNow } from '../../../../hooks/use-now';
 import { useListUsersQuery } from '../../../../store/users-api';
@@ -19,8 +19,6 @@ interface TaskTableProps extends SortProps {
   /** Identifies the filters and the sort order. When it changes, the list returns to its first row. */
   queryKey: string;
   selection: TaskSelection;
-  /** The height that floating controls cover at the bottom. */
-  bottomInset: number;
   onReschedule: (task: Task) => void;
 }
 
@@ -29,13 +27,13 @@ export function TaskTable({
   pages,
   queryKey,
   selection,
-  bottomInset,
   onReschedule,
   ...sortProps
 }: TaskTableProps): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const now = useNow();
+  const bottomInset = useBottomInset();
   const layout = useTableLayout();
   const { data: users } = useListUsersQuery();
   const usersById = useMemo(() => new Map(users?.map((user) => [user.id, user])), [users]);
@@ -83,7 +81,7 @@ export function TaskTable({
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={1}
       onScroll={trackScrollOffset}
-      style={styles.scrollView}
+      style={[styles.scrollView, { marginBottom: bottomInset }]}
     >
       <View style={{ width: layout.tableWidth }}>
         <TableHeader layout={layout} isUpdating={pages.isUpdating} {...sortProps} />
@@ -99,11 +97,15 @@ export function TaskTable({
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           refreshControl={<PullToRefresh onRefresh={pages.refreshPages} />}
-          contentContainerStyle={{ paddingBottom: bottomInset }}
+          contentContainerStyle={styles.rows}
         />
       </View>
     </Animated.ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ scrollView: { flex: 1 } });
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  // Lets the last row scroll clear of the floating actions.
+  rows: { paddingBottom: sizes.control + spacing.xxl },
+});

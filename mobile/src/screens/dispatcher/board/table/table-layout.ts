@@ -1,20 +1,21 @@
-import type { TaskSortColumn } from '@waypost/domain/task-list';
 import { useMemo, useState } from 'react';
 import { Animated, useWindowDimensions } from 'react-native';
 import { MAX_FONT_SCALE } from '../../../../components/ui';
 
-export type ScrollingColumn = Exclude<TaskSortColumn, 'title'>;
-
 /** Widths are in points at the default font size. */
 const SCROLLING_COLUMNS = [
-  { name: 'assignee', label: 'Assignee', width: 96 },
-  { name: 'status', label: 'Status', width: 110 },
+  { name: 'assignee', label: 'Assignee', width: 90 },
+  { name: 'status', label: 'Status', width: 112 },
   { name: 'priority', label: 'Priority', width: 92 },
-  { name: 'window', label: 'Window', width: 156 },
-  { name: 'checkIn', label: 'Check-in', width: 120 },
+  { name: 'window', label: 'Window', width: 100 },
+  { name: 'checkIn', label: 'Check-in', width: 104 },
 ] as const;
 
-const TITLE_SHARE_OF_SCREEN = 0.44;
+export type ScrollingColumn = (typeof SCROLLING_COLUMNS)[number]['name'];
+
+const MIN_TITLE_WIDTH = 150;
+/** Shows the assignee, the status and the edge of the next column. The title takes the rest of the screen. */
+const SCROLLING_AREA_WIDTH = 220;
 
 export interface TableLayout {
   titleWidth: number;
@@ -35,13 +36,13 @@ export function useTableLayout(): TableLayout {
       ...column,
       width: Math.round(column.width * scale),
     }));
-    const titleWidth = Math.round(screenWidth * TITLE_SHARE_OF_SCREEN);
-    const contentWidth = columns.reduce((sum, column) => sum + column.width, titleWidth);
+    const titleWidth = Math.max(MIN_TITLE_WIDTH, screenWidth - SCROLLING_AREA_WIDTH);
+    const tableWidth = columns.reduce((sum, column) => sum + column.width, titleWidth);
     return {
       titleWidth,
       columns,
       screenWidth,
-      tableWidth: Math.max(contentWidth, screenWidth),
+      tableWidth,
       scrollOffset,
     };
   }, [screenWidth, fontScale, scrollOffset]);
