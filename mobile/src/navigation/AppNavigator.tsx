@@ -75,7 +75,7 @@ export function AppNavigator(): ReactNode {
         {isAdmin && adminScreens}
         <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} navigationKey={role} />
       </Stack.Navigator>
-      {role === 'employee' && <ConflictSheet />}
+      <ConflictSheet />
     </NavigationContainer>
   );
 }

@@ -10,6 +10,9 @@ const sendApiRequest: BaseQueryFn<ApiRequest, unknown, RequestFailure> = async (
   }
 };
 
+/** Every query provides one of these, because a refresh refetches by invalidating them all. */
+export const TAG_TYPES = ['Task', 'TaskList', 'Users', 'Templates', 'Sites', 'Series'] as const;
+
 /**
  * Server data that is not kept offline. Features add their endpoints with `injectEndpoints`.
  * A query over one task provides `{ type: 'Task', id }`, and one that any task can affect provides `TaskList`.
@@ -17,8 +20,7 @@ const sendApiRequest: BaseQueryFn<ApiRequest, unknown, RequestFailure> = async (
 export const serverApi = createApi({
   reducerPath: 'serverApi',
   baseQuery: sendApiRequest,
-  tagTypes: ['Task', 'TaskList', 'Users', 'Templates', 'Sites', 'Series'],
-  refetchOnReconnect: true,
+  tagTypes: TAG_TYPES,
   refetchOnMountOrArgChange: true,
   endpoints: () => ({}),
 });

@@ -1,9 +1,8 @@
-import { setupListeners } from '@reduxjs/toolkit/query';
 import type { Account } from '@waypost/domain/auth';
 import type { SessionWorker, UserSession } from '../session/user-session';
 import { accountReceived } from '../store/account-slice';
 import type { AppThunk } from '../store/create-store';
-import { listTaskTags, serverApi } from '../store/server-api';
+import { listTaskTags, serverApi, TAG_TYPES } from '../store/server-api';
 import { refreshRequested, tasksChanged, userChanged } from '../store/sync-actions';
 
 function refreshAccount(): AppThunk {
@@ -22,15 +21,13 @@ export function startRefreshWorker({
   userId,
   flushStorage,
 }: UserSession): SessionWorker {
-  setupListeners(dispatch, (_dispatch, { onOnline }) =>
-    startListening({
-      actionCreator: refreshRequested,
-      async effect() {
-        dispatch(onOnline());
-        await dispatch(refreshAccount());
-      },
-    }),
-  );
+  startListening({
+    actionCreator: refreshRequested,
+    async effect() {
+      dispatch(serverApi.util.invalidateTags([...TAG_TYPES]));
+      await dispatch(refreshAccount());
+    },
+  });
   startListening({
     actionCreator: tasksChanged,
     effect({ payload }) {
