@@ -69,7 +69,7 @@ export function LocationConsentScreen({ onAnswer }: { onAnswer: () => void }): R
       <ScrollContent footer={footer} contentContainerStyle={styles.content}>
         <PositionIllustration />
         <Column gap="lg" style={styles.text}>
-          <Text role="heading" variant="screenTitle">
+          <Text role="heading" variant="screenTitle" style={styles.title}>
             Share your location while you work
           </Text>
           {DISCLOSURES.map(({ icon, color, title, message }) => (
@@ -89,5 +89,6 @@ export function LocationConsentScreen({ onAnswer }: { onAnswer: () => void }): R
 
 const styles = StyleSheet.create({
   content: { gap: spacing.none, padding: spacing.none },
+  title: { maxWidth: '85%' },
   text: { paddingHorizontal: spacing.xl },
 });
