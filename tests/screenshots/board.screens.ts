@@ -26,8 +26,10 @@ test('board', async ({ demo, openApp }) => {
   await waitForRows(page);
   await captureScreen(page, 'board');
 
-  await getButton(page, 'Sort by Check-in').scrollIntoViewIfNeeded();
+  await getButton(page, 'Sort by Status').hover();
+  await page.mouse.wheel(200, 0);
   await captureScreen(page, 'board-scrolled');
+  await page.mouse.wheel(-200, 0);
 
   await captureSheet(page, 'Today', 'board-date-filter');
   await captureSheet(page, 'Status', 'board-status-filter');

@@ -8,7 +8,7 @@ const IS_NOT_CLOSED = `status IN ('draft', 'assigned', 'accepted', 'declined', '
 // A confirmed check-in is final, so the latest check-in is also the first confirmed one.
 const IS_MEASURED = `status = 'completed' AND check_in_state = 'confirmed'`;
 
-const OUTCOME_CONDITIONS: Record<TaskOutcome, string> = {
+export const OUTCOME_CONDITIONS: Record<TaskOutcome, string> = {
   measured: IS_MEASURED,
   on_time: `${IS_MEASURED} AND checked_in_at <= window_end`,
   arrived_late: `${IS_MEASURED} AND checked_in_at > window_end`,

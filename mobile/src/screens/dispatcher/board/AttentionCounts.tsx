@@ -78,7 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 64,
+    minWidth: 70,
     minHeight: sizes.touchTarget,
     paddingHorizontal: 9,
     paddingVertical: spacing.sm,

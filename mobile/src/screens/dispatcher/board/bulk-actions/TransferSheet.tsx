@@ -12,12 +12,18 @@ const SCOPE_OPTIONS = [
   { value: true, label: 'All open tasks' },
 ];
 
-function NewAssigneeSheet({
+interface NewAssigneeSheetProps extends BulkSheetCallbacks {
+  previousAssignee: User;
+  defaultsToAllDates?: boolean;
+}
+
+export function NewAssigneeSheet({
   previousAssignee,
+  defaultsToAllDates = false,
   ...callbacks
-}: BulkSheetCallbacks & { previousAssignee: User }): ReactNode {
+}: NewAssigneeSheetProps): ReactNode {
   const today = useFormatter().getDate(useNow());
-  const [includesLaterDates, setIncludesLaterDates] = useState(false);
+  const [includesLaterDates, setIncludesLaterDates] = useState(defaultsToAllDates);
   const [assignee, setAssignee] = useState<User | null>(null);
   const endDate = includesLaterDates ? undefined : today;
 

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { DateTimeField } from '../../../../components/inputs/DateTimeField';
-import { Button, Column, Divider, Row, SegmentedControl, Sheet } from '../../../../components/ui';
+import { DateRangeFields } from '../../../../components/inputs/DateRangeFields';
+import { Button, Divider, SegmentedControl, Sheet } from '../../../../components/ui';
 import type { DateRange } from './board-filters';
 import { findDatePreset, listDatePresets } from './date-presets';
 
@@ -12,25 +12,15 @@ interface DateFilterSheetProps {
 }
 
 export function DateFilterSheet({ range, today, onSelect, onClose }: DateFilterSheetProps): ReactNode {
-  const [startDate, setStartDate] = useState(range.startDate ?? today);
-  const [endDate, setEndDate] = useState(range.endDate ?? startDate);
+  const { startDate = today, endDate = startDate } = range;
+  const [customRange, setCustomRange] = useState({ startDate, endDate });
   const presets = listDatePresets(today);
-
-  function changeStartDate(date: string): void {
-    setStartDate(date);
-    if (date > endDate) setEndDate(date);
-  }
-
-  function changeEndDate(date: string): void {
-    setEndDate(date);
-    if (date < startDate) setStartDate(date);
-  }
 
   return (
     <Sheet
       title="Filter by date"
       onClose={onClose}
-      footer={<Button label="Show these dates" onPress={() => onSelect({ startDate, endDate })} />}
+      footer={<Button label="Show these dates" onPress={() => onSelect(customRange)} />}
     >
       <SegmentedControl
         label="Dates"
@@ -39,14 +29,7 @@ export function DateFilterSheet({ range, today, onSelect, onClose }: DateFilterS
         onChange={(preset) => onSelect({ startDate: preset?.startDate, endDate: preset?.endDate })}
       />
       <Divider />
-      <Row align="flex-start">
-        <Column flex>
-          <DateTimeField label="From" mode="date" value={startDate} onChange={changeStartDate} />
-        </Column>
-        <Column flex>
-          <DateTimeField label="To" mode="date" value={endDate} onChange={changeEndDate} />
-        </Column>
-      </Row>
+      <DateRangeFields value={customRange} onChange={setCustomRange} />
     </Sheet>
   );
 }

@@ -12,7 +12,6 @@ export function listDatePresets(today: string): DatePreset[] {
     { label: 'Today', startDate: today, endDate: today },
     { label: 'Tomorrow', startDate: tomorrow, endDate: tomorrow },
     { label: 'Next 7 days', startDate: today, endDate: addDays(today, 6) },
-    { label: 'Upcoming', startDate: today },
     { label: 'Yesterday', startDate: yesterday, endDate: yesterday },
     { label: 'Last 7 days', startDate: addDays(today, -6), endDate: today },
     { label: 'All dates' },

@@ -1,14 +1,6 @@
 import type { ReactNode } from 'react';
-import { Animated } from 'react-native';
-import {
-  addOpacity,
-  createThemedStyles,
-  Icon,
-  sizes,
-  spacing,
-  Text,
-  Touchable,
-} from '../../../../components/ui';
+import { Animated, StyleSheet } from 'react-native';
+import { addOpacity, darkColors, Icon, sizes, spacing, Text, Touchable } from '../../../../components/ui';
 import type { TableLayout } from './table-layout';
 
 interface FailedVisitBarProps {
@@ -19,7 +11,6 @@ interface FailedVisitBarProps {
 
 /** A pinned line under a task's row, which reschedules the visit. */
 export function FailedVisitBar({ taskTitle, layout, onPress }: FailedVisitBarProps): ReactNode {
-  const styles = useStyles();
   return (
     <Animated.View style={{ width: layout.screenWidth, transform: [{ translateX: layout.scrollOffset }] }}>
       <Touchable label={`Reschedule failed visit: ${taskTitle}`} onPress={onPress} style={styles.bar}>
@@ -35,14 +26,14 @@ export function FailedVisitBar({ taskTitle, layout, onPress }: FailedVisitBarPro
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   bar: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    backgroundColor: addOpacity(colors.warning, 0.1),
+    backgroundColor: addOpacity(darkColors.warning),
   },
   message: { flex: 1 },
-}));
+});
