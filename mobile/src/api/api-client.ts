@@ -53,6 +53,9 @@ export class ApiClient {
         baseURL: apiUrl,
         timeout: DEFAULT_TIMEOUT_MS,
         validateStatus: null,
+        // By default axios returns a body that it cannot parse, such as a truncated one, as text.
+        responseType: 'json',
+        transitional: { silentJSONParsing: false },
         signal,
         ...request,
         headers: { ...(token && { Authorization: `Bearer ${token}` }), ...request.headers },

@@ -12,6 +12,8 @@ interface TimeWindow {
 const DATE_STYLES = {
   /** Fri */
   weekday: { weekday: 'short' },
+  /** Jan */
+  month: { month: 'short' },
   /** Jan 8 */
   short: { month: 'short', day: 'numeric' },
   /** Fri, Jan 8 */

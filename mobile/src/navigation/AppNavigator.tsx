@@ -9,6 +9,8 @@ import { AccountScreen } from '../screens/dispatcher/AccountScreen';
 import { CheckInReviewScreen } from '../screens/dispatcher/check-in-review/CheckInReviewScreen';
 import { DayPlanScreen } from '../screens/dispatcher/day-plan/DayPlanScreen';
 import { SeriesListScreen } from '../screens/dispatcher/series/SeriesListScreen';
+import { SeriesScreen } from '../screens/dispatcher/series/SeriesScreen';
+import { SiteScreen } from '../screens/dispatcher/sites/SiteScreen';
 import { SitesScreen } from '../screens/dispatcher/sites/SitesScreen';
 import { TaskEditorScreen } from '../screens/dispatcher/task-editor/TaskEditorScreen';
 import { TaskHistoryScreen } from '../screens/dispatcher/task-history/TaskHistoryScreen';
@@ -42,7 +44,9 @@ const dispatcherScreens = (
     <Stack.Screen name="TaskImport" component={TaskImportScreen} />
     <Stack.Screen name="DayPlan" component={DayPlanScreen} />
     <Stack.Screen name="Sites" component={SitesScreen} />
+    <Stack.Screen name="Site" component={SiteScreen} getId={({ params }) => params.siteId} />
     <Stack.Screen name="SeriesList" component={SeriesListScreen} />
+    <Stack.Screen name="Series" component={SeriesScreen} getId={({ params }) => params.seriesId} />
   </Stack.Group>
 );
 

@@ -21,7 +21,8 @@ export type DispatcherTabParams = {
 };
 
 export type TaskEditorParams =
-  | { mode: 'create'; initialFields?: Partial<TaskFields> }
+  | { mode: 'create'; initialFields?: Partial<TaskFields>; isRecurring?: boolean }
+  | { mode: 'series'; seriesId: string }
   | { mode: 'edit' | 'duplicate' | 'replace'; taskId: string };
 
 export type RootStackParams = {
@@ -39,7 +40,9 @@ export type RootStackParams = {
   TaskImport: undefined;
   DayPlan: { date?: string } | undefined;
   Sites: undefined;
+  Site: { siteId: string };
   SeriesList: undefined;
+  Series: { seriesId: string };
 
   TemplateEditor: { templateId: string; isDuplicate?: boolean } | undefined;
 };

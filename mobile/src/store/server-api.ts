@@ -11,7 +11,7 @@ const sendApiRequest: BaseQueryFn<ApiRequest, unknown, RequestFailure> = async (
 };
 
 /** Every query provides one of these, because a refresh refetches by invalidating them all. */
-export const TAG_TYPES = ['Task', 'TaskList', 'Users', 'Templates', 'Sites', 'Series'] as const;
+export const TAG_TYPES = ['Task', 'TaskList', 'Users', 'Templates', 'Sites', 'Series', 'Reports'] as const;
 
 /**
  * Server data that is not kept offline. Features add their endpoints with `injectEndpoints`.

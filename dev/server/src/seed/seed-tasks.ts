@@ -18,7 +18,8 @@ import { getCyclicItem, type TaskScenario } from './task-scenarios';
 export const CITY_CENTER = { lat: 38.9072, lng: -77.0369 };
 const SERVICE_RADIUS_M = 3500;
 const ADDRESSES = rrad.addresses.filter(
-  ({ coordinates }) => calculateDistanceM(coordinates, CITY_CENTER) < SERVICE_RADIUS_M,
+  ({ address1, coordinates }) =>
+    /^\d+ /.test(address1) && calculateDistanceM(coordinates, CITY_CENTER) < SERVICE_RADIUS_M,
 );
 
 const CLIENT_NAMES = [
@@ -47,7 +48,7 @@ function buildTaskFields(team: DemoTeam, scenario: TaskScenario, index: number):
   return {
     ...scenario,
     ...coordinates,
-    address: `${address1}, Washington, DC ${postalCode}`,
+    address: `${address1.replace('Northwest', 'NW').replace('Northeast', 'NE')}, Washington, DC ${postalCode}`,
     windowEnd: addMilliseconds(scenario.windowStart, scenario.status === 'draft' ? 3 * HOUR_MS : HOUR_MS),
     clientName: getCyclicItem(CLIENT_NAMES, index),
     clientPhone: `(202) 555-01${40 + (index % CLIENT_NAMES.length)}`,

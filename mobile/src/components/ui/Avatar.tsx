@@ -12,7 +12,7 @@ function getInitials(name: string): string {
 }
 
 export function getAvatarColor(name: string): string {
-  const hash = Array.from(name).reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) >>> 0, 0);
+  const hash = Array.from(name).reduce((sum, character) => (sum * 37 + character.charCodeAt(0)) >>> 0, 0);
   return avatarColors[hash % avatarColors.length] ?? avatarColors[0];
 }
 

@@ -1,6 +1,7 @@
 import { TabBarLayoutContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { Route } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
@@ -77,7 +78,7 @@ interface TabBarProps extends BottomTabBarProps {
 
 export function TabBar({ state, descriptors, navigation, iconsByRoute }: TabBarProps): ReactNode {
   const styles = useStyles();
-  const { scheme } = useTheme();
+  const { colors, scheme } = useTheme();
   const bottom = useTabBarOffset();
 
   function selectTab(route: Route<string>): void {
@@ -87,26 +88,35 @@ export function TabBar({ state, descriptors, navigation, iconsByRoute }: TabBarP
   }
 
   return (
-    <View style={[styles.container, { bottom }]}>
-      <BlurView tint={scheme} intensity={40} style={styles.blur}>
-        <View role="tablist" style={styles.tabs}>
-          {state.routes.map((route, index) => (
-            <Tab
-              key={route.key}
-              label={descriptors[route.key]?.options.title ?? route.name}
-              icons={iconsByRoute[route.name]}
-              badgeCount={Number(descriptors[route.key]?.options.tabBarBadge ?? 0)}
-              isFocused={index === state.index}
-              onPress={() => selectTab(route)}
-            />
-          ))}
-        </View>
-      </BlurView>
-    </View>
+    <>
+      {/* Fades out the content that scrolls under the bar. */}
+      <LinearGradient
+        colors={[addOpacity(colors.background, 0), colors.background]}
+        locations={[0, 0.7]}
+        style={[styles.fade, { height: bottom + TAB_BAR_HEIGHT }]}
+      />
+      <View style={[styles.container, { bottom }]}>
+        <BlurView tint={scheme} intensity={40} style={styles.blur}>
+          <View role="tablist" style={styles.tabs}>
+            {state.routes.map((route, index) => (
+              <Tab
+                key={route.key}
+                label={descriptors[route.key]?.options.title ?? route.name}
+                icons={iconsByRoute[route.name]}
+                badgeCount={Number(descriptors[route.key]?.options.tabBarBadge ?? 0)}
+                isFocused={index === state.index}
+                onPress={() => selectTab(route)}
+              />
+            ))}
+          </View>
+        </BlurView>
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   container: {
     position: 'absolute',
     left: spacing.lg,

@@ -48,13 +48,15 @@ export const gradients = {
 
 /** Each has a contrast of at least 4.5 with white text. */
 export const avatarColors = [
-  '#4f46e5',
   '#0f766e',
-  '#be185d',
-  '#b45309',
-  '#1d4ed8',
+  '#0369a1',
   '#7e22ce',
   '#15803d',
+  '#a21caf',
+  '#be185d',
+  '#4f46e5',
+  '#b45309',
+  '#1d4ed8',
 ] as const;
 export const BADGE_COLOR = '#dc2626';
 
