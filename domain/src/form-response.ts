@@ -14,7 +14,7 @@ const formValueSchema = z.union([
 export type FormValue = z.infer<typeof formValueSchema>;
 
 /** Checks only the shape. listFormValueIssues checks the values against a template. */
-export const formValuesSchema = z.record(nameSchema, formValueSchema);
+const formValuesSchema = z.record(nameSchema, formValueSchema);
 export type FormValues = z.infer<typeof formValuesSchema>;
 
 export const formResponseSchema = z.object({

@@ -5,13 +5,13 @@ import { createRangeSchema, idSchema, nameSchema } from './primitives';
 export const FIELD_TYPES = ['text', 'number', 'checkbox', 'select', 'image', 'file', 'signature'] as const;
 export type FieldType = (typeof FIELD_TYPES)[number];
 
-export const DEFAULT_MAX_ITEMS = 10;
+const DEFAULT_MAX_ITEMS = 10;
 
 function hasNoDuplicates(items: string[]): boolean {
   return new Set(items).size === items.length;
 }
 
-export const fieldOptionsSchema = z
+const fieldOptionsSchema = z
   .array(nameSchema)
   .max(MAX_FIELD_OPTION_COUNT, `must have at most ${MAX_FIELD_OPTION_COUNT} items`)
   .refine(hasNoDuplicates, 'must not have duplicates');

@@ -1,4 +1,3 @@
-import { pipeline } from 'node:stream/promises';
 import {
   MEDIA_FIELD_NAME,
   mediaRequestSchema,
@@ -8,14 +7,10 @@ import {
 import { idParamsSchema } from '@waypost/domain/primitives';
 import type { Response } from 'express';
 import { defineRoute, type Route } from '../../http/route';
+import { sendStream } from '../../http/send-stream';
 import { openMedia, reserveMedia, uploadMediaContent, type MediaDownload } from './media.service';
 import { receiveMultipartFile } from './multipart-upload';
 import { THUMBNAIL_MIME } from './photo-decoding';
-
-/** A phone cancels the download of each photo that scrolls out of view, which is no server error. */
-function ignoreCancellation(error: unknown): void {
-  if ((error as NodeJS.ErrnoException).code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-}
 
 async function sendDownload(response: Response, download: MediaDownload): Promise<void> {
   response.attachment(sanitizeFileName(download.fileName));
@@ -24,7 +19,8 @@ async function sendDownload(response: Response, download: MediaDownload): Promis
   response.setHeader('Cache-Control', 'private, max-age=31536000, immutable');
   // Keeps a cached response from the next user of the same phone.
   response.vary('Authorization');
-  await pipeline(download.stream, response).catch(ignoreCancellation);
+  // A client that disconnects before the first byte would otherwise leave the file open.
+  await sendStream(response, download.stream).finally(() => download.stream.destroy());
 }
 
 export const mediaRoutes: Route[] = [

@@ -10,7 +10,7 @@ const MAX_PHOTO_PIXEL_COUNT = 50_000_000;
 // Each upload is read once, and the cache would keep its file open.
 sharp.cache(false);
 
-export interface DecodedPhoto {
+interface DecodedPhoto {
   /** The type of the content, whatever the client declared. */
   mime: string;
   thumbnail: Buffer;

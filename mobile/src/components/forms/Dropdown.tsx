@@ -44,7 +44,7 @@ function CloseIcon(): ReactNode {
 export function Dropdown({ options, value, isClearable, onChange, ...fieldProps }: DropdownProps): ReactNode {
   const styles = useStyles();
   const boxStyles = useInputBoxStyles();
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
   const canClear = isClearable && value !== '';
@@ -59,6 +59,8 @@ export function Dropdown({ options, value, isClearable, onChange, ...fieldProps 
   return (
     <Field {...fieldProps}>
       <DropDownPicker<string>
+        // The picker memoises its open list, styles included.
+        key={scheme}
         // The default inline list would conflict with the form's ScrollView.
         listMode="MODAL"
         modalAnimationType="slide"
@@ -76,22 +78,24 @@ export function Dropdown({ options, value, isClearable, onChange, ...fieldProps 
         searchPlaceholderTextColor={colors.secondaryText}
         searchTextInputProps={{ 'aria-label': 'Search options' }}
         translation={{ NOTHING_TO_SHOW: 'No option matches' }}
-        props={{ role: 'button', 'aria-label': `${fieldProps.label}: ${value || 'Choose'}` }}
-        itemProps={{ role: 'button' }}
+        props={{ accessibilityRole: 'button', 'aria-label': `${fieldProps.label}: ${value || 'Choose'}` }}
+        itemProps={{ accessibilityRole: 'button' }}
         flatListProps={{ keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' }}
         ArrowDownIconComponent={ChevronIcon}
         ArrowUpIconComponent={ChevronIcon}
         TickIconComponent={TickIcon}
         CloseIconComponent={CloseIcon}
         style={[boxStyles.box, Boolean(fieldProps.error) && boxStyles.invalid]}
-        textStyle={styles.text}
-        placeholderStyle={styles.secondaryText}
-        listMessageTextStyle={styles.secondaryText}
+        labelStyle={styles.text}
+        listItemLabelStyle={styles.text}
+        placeholderStyle={[styles.text, styles.secondaryText]}
+        listMessageTextStyle={[styles.text, styles.secondaryText]}
         modalContentContainerStyle={[styles.modal, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-        modalTitleStyle={typography.detailTitle}
+        modalTitleStyle={styles.modalTitle}
         searchContainerStyle={styles.modalHeader}
         searchTextInputStyle={[boxStyles.box, styles.text]}
-        listItemContainerStyle={styles.item}
+        listItemContainerStyle={[boxStyles.box, styles.item]}
+        selectedItemContainerStyle={boxStyles.focused}
         selectedItemLabelStyle={styles.selectedText}
       />
     </Field>
@@ -103,7 +107,8 @@ const useStyles = createThemedStyles((colors) => ({
   secondaryText: { color: colors.secondaryText },
   selectedText: { ...typography.cardTitle, color: colors.accent },
   modal: { flex: 1, backgroundColor: colors.background },
-  modalHeader: { paddingLeft: spacing.lg, borderBottomColor: colors.border },
+  modalHeader: { marginLeft: 6, borderBottomWidth: 0 },
+  modalTitle: { ...typography.detailTitle, color: colors.text },
   closeButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
@@ -112,9 +117,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   item: {
     height: 'auto',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.lg,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
+    paddingVertical: spacing.md,
   },
 }));

@@ -7,7 +7,7 @@ import { useMediaSharing } from '../../hooks/use-media-sharing';
 import { darkColors, IconButton, ModalLayer, radii, Row, spacing, Text, ThemeContext, themes } from '../ui';
 import { Photo } from './Photo';
 
-const MAX_ZOOM_SCALE = 6;
+const MAX_ZOOM_SCALE = 4;
 
 /** Takes the size of the photo, which the gallery uses as the bounds for panning. */
 function FittedPhoto({ mediaId }: { mediaId: string }): ReactNode {

@@ -14,11 +14,15 @@ async function compressPhoto(sourceUri: string): Promise<PickedFile> {
     maxWidth: MAX_PHOTO_EDGE_PX,
     maxHeight: MAX_PHOTO_EDGE_PX,
   });
-  const image = await context.renderAsync().finally(() => context.release());
-  const { uri } = await image
-    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
-    .finally(() => image.release());
-  return { uri, fileName: 'photo.jpg', mime: 'image/jpeg', sizeBytes: new File(uri).size };
+  try {
+    const image = await context.renderAsync();
+    const { uri } = await image
+      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+      .finally(() => image.release());
+    return { uri, fileName: 'photo.jpg', mime: 'image/jpeg', sizeBytes: new File(uri).size };
+  } finally {
+    context.release();
+  }
 }
 
 /** One at a time, because each decoded photo takes tens of megabytes. */

@@ -1,6 +1,7 @@
 import type { FieldDefinition } from '@waypost/domain/form-template';
 import { MAX_TEMPLATE_FIELD_COUNT } from '@waypost/domain/limits';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AddButton } from '../../../components/media/AddButton';
 import {
   Column,
@@ -10,6 +11,7 @@ import {
   ListCard,
   ListRow,
   Row,
+  spacing,
   useOverlay,
 } from '../../../components/ui';
 import { useServices } from '../../../services/services-context';
@@ -66,7 +68,7 @@ export function FieldList({ fields, error, onChange }: FieldListProps): ReactNod
           {fields.map((field, index) => {
             const { icon, color } = FIELD_APPEARANCES[field.type];
             return (
-              <Row key={field.key} gap="none">
+              <Row key={field.key} gap="none" style={styles.row}>
                 <Column flex>
                   <ListRow
                     title={field.label}
@@ -114,3 +116,5 @@ export function FieldList({ fields, error, onChange }: FieldListProps): ReactNod
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ row: { marginRight: -spacing.md } });

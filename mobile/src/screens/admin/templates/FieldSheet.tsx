@@ -68,6 +68,7 @@ export function FieldSheet({ field, onSave, onRemove, onClose }: FieldSheetProps
           label="Options"
           hint="One option per line"
           multiline
+          rows={5}
         />
       )}
       {isMediaFieldType(type.value) && (

@@ -85,7 +85,7 @@ export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>): 
           control={control}
           name="name"
           label="Name"
-          placeholder="Service report"
+          placeholder="What is this form for?"
           maxLength={MAX_NAME_LENGTH}
         />
         <FieldList fields={fields.value} error={fieldState.error?.message} onChange={fields.onChange} />

@@ -8,10 +8,10 @@ import {
   type TemplateContent,
 } from '@waypost/domain/form-template';
 import { MAX_FIELD_ITEM_COUNT, MAX_FIELD_OPTION_COUNT, MAX_NAME_LENGTH } from '@waypost/domain/limits';
-import type { FieldErrors, FieldValues, Resolver, ResolverResult } from 'react-hook-form';
-import type { z } from 'zod';
+import type { Resolver } from 'react-hook-form';
+import { convertToResolverResult } from '../../../components/inputs/resolver-result';
 
-export interface FieldInputs extends Pick<FieldDefinition, 'key' | 'label' | 'type' | 'required'> {
+interface FieldInputs extends Pick<FieldDefinition, 'key' | 'label' | 'type' | 'required'> {
   /** One option per line. */
   options: string;
   maxItems: string;
@@ -24,16 +24,6 @@ export function convertToFieldInputs(field: FieldDefinition): FieldInputs {
 /** Drops blank and repeated lines. */
 function parseOptions(text: string): string[] {
   return [...new Set(text.split('\n').map((line) => line.trim()))].filter((line) => line !== '');
-}
-
-function convertToResolverResult<Inputs extends FieldValues, Output>(
-  result: z.ZodSafeParseResult<Output>,
-  messagesByName: Record<string, string>,
-): ResolverResult<Inputs, Output> {
-  if (result.success) return { values: result.data, errors: {} };
-  const invalidNames = result.error.issues.map((issue) => String(issue.path[0]));
-  const errors = invalidNames.map((name) => [name, { type: 'validate', message: messagesByName[name] }]);
-  return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Inputs> };
 }
 
 export const resolveFieldInputs: Resolver<FieldInputs, unknown, FieldDefinition> = ({

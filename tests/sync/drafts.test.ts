@@ -1,0 +1,185 @@
+import { MAX_FILE_SIZE_BYTES } from '@waypost/domain/limits';
+import { pickDraftMedia } from '@waypost/mobile/media/pick-media';
+import {
+  draftPhotosRemoved,
+  formDraftChanged,
+  selectDraftPhotos,
+  selectFormDrafts,
+} from '@waypost/mobile/store/drafts-slice';
+import { selectFormValues, selectMissingFields } from '@waypost/mobile/store/form-selectors';
+import { sendFormDrafts } from '@waypost/mobile/store/send-form-drafts';
+import { describe, expect, vi } from 'vitest';
+import { requireSuccess } from '../support/api-client';
+import { test } from '../support/api-test';
+import { buildPickedFile, buildPickedPhoto } from '../support/fake-file-services';
+import { startOfflineSession, startPhoneSession, waitFor } from '../support/phone-session';
+import { createTestTaskWithForm, createTestTemplate } from '../support/test-forms';
+import { fetchTaskDetail, patchTask, postStatus } from '../support/test-tasks';
+
+const PHOTO_TARGET = { type: 'photos', draftKey: 'comment' };
+
+function buildDraft(task, values) {
+  return { taskId: task.id, templateVersionId: task.templateVersionId, values, media: [] };
+}
+
+function buildFormTarget(task, values = {}, fieldKey = 'photos') {
+  return { type: 'form', fieldKey, initialDraft: buildDraft(task, values) };
+}
+
+/** Starts a phone whose task has a draft with the note "Fan replaced". */
+async function startPhoneWithDraft(server, team, startSession = startPhoneSession) {
+  const { task } = await createTestTaskWithForm(team, { status: 'assigned' });
+  const phone = await startSession(server, team.employee);
+  phone.dispatch(formDraftChanged(buildDraft(task, { notes: 'Fan replaced' })));
+  return { task, phone };
+}
+
+/** Resolves once the camera is open, with the function that closes it with a photo. */
+async function openCamera(phone, target) {
+  const closeCamera = await new Promise((reportOpen) => {
+    vi.spyOn(phone.services.mediaPicker, 'takePhoto').mockImplementation(() => new Promise(reportOpen));
+    void phone.dispatch(pickDraftMedia(target, 'camera', 1));
+  });
+  return () => closeCamera([buildPickedPhoto()]);
+}
+
+async function restartWithOpenCamera(phone, target) {
+  await openCamera(phone, target);
+  phone.services.mediaPicker.pendingPhotos = [buildPickedPhoto()];
+  await phone.restartApp();
+}
+
+async function fetchStoredValues(team, task) {
+  const { formResponses } = await fetchTaskDetail(team.dispatcher, task);
+  return formResponses.map((response) => response.values);
+}
+
+describe('an app that is killed while the camera is open', () => {
+  test("restores the form's draft with the photo in its field", async ({ server, team }) => {
+    const { task, phone } = await startPhoneWithDraft(server, team);
+    await restartWithOpenCamera(phone, buildFormTarget(task));
+    await waitFor(() => expect(phone.selectState(selectFormValues, task.id).photos).toHaveLength(1));
+
+    await phone.dispatch(sendFormDrafts(task.id));
+    await phone.waitUntilSent();
+    expect(await fetchStoredValues(team, task)).toEqual([
+      { notes: 'Fan replaced', photos: [expect.any(String)] },
+    ]);
+  });
+
+  test("adds the photo to a sheet's earlier photos", async ({ server, team }) => {
+    const phone = await startPhoneSession(server, team.employee);
+    await phone.dispatch(pickDraftMedia(PHOTO_TARGET, 'gallery', 1));
+    await restartWithOpenCamera(phone, PHOTO_TARGET);
+    await waitFor(() => expect(phone.selectState(selectDraftPhotos, 'comment')).toHaveLength(2));
+  });
+});
+
+describe('a form draft', () => {
+  test('counts towards the required fields', async ({ server, team }) => {
+    const { task, phone } = await startPhoneWithDraft(server, team);
+    phone.dispatch(formDraftChanged(buildDraft(task, { work: 'Repaired', temperature: 0 })));
+    expect(phone.selectState(selectMissingFields, task.id)).toMatchObject([{ key: 'photos' }]);
+  });
+
+  test('stays on the phone when the dispatcher edits the open task', async ({ server, team }) => {
+    const { task, phone } = await startPhoneWithDraft(server, team);
+    await requireSuccess(patchTask(team.dispatcher, task, { priority: 'high' }));
+    await phone.refreshTasks();
+    await phone.refreshTasks();
+    expect(phone.selectState(selectFormDrafts)).toHaveLength(1);
+  });
+
+  test.for([
+    ['cancels the task', (team, task) => postStatus(team.dispatcher, task, 'cancelled')],
+    [
+      'reassigns the task',
+      (team, task) => patchTask(team.dispatcher, task, { assigneeId: team.otherEmployee.id }),
+    ],
+    [
+      'swaps the template',
+      async (team, task) =>
+        patchTask(team.dispatcher, task, { templateId: (await createTestTemplate(team.admin)).id }),
+    ],
+  ])('is sent when the dispatcher %s', async ([, applyChange], { server, team }) => {
+    const { task, phone } = await startPhoneWithDraft(server, team);
+    await requireSuccess(applyChange(team, task));
+    await phone.refreshTasks();
+    await waitFor(async () =>
+      expect(await fetchStoredValues(team, task)).toEqual([{ notes: 'Fan replaced' }]),
+    );
+  });
+
+  test('delivers a photo that is taken while the task is cancelled', async ({ server, team }) => {
+    const { task, phone } = await startPhoneWithDraft(server, team);
+    const closeCamera = await openCamera(phone, buildFormTarget(task, { notes: 'Fan replaced' }));
+    await requireSuccess(postStatus(team.dispatcher, task, 'cancelled'));
+    await phone.refreshTasks();
+    await waitFor(() => expect(phone.selectState(selectFormDrafts)).toEqual([]));
+
+    closeCamera();
+    await waitFor(async () =>
+      expect((await fetchStoredValues(team, task)).at(-1)).toEqual({
+        notes: 'Fan replaced',
+        photos: [expect.any(String)],
+      }),
+    );
+  });
+
+  test('is sent before the user signs out', async ({ server, team }) => {
+    const { task, phone } = await startPhoneWithDraft(server, team);
+    await phone.manager.sendUnsentWork();
+    expect(await fetchStoredValues(team, task)).toEqual([{ notes: 'Fan replaced' }]);
+  });
+
+  test('is queued once when two callers send it at the same time', async ({ server, team }) => {
+    const { task, phone } = await startPhoneWithDraft(server, team, startOfflineSession);
+    await Promise.all([phone.dispatch(sendFormDrafts(task.id)), phone.dispatch(sendFormDrafts(task.id))]);
+    expect(phone.mutations).toHaveLength(1);
+  });
+
+  test('is not queued when it equals the latest response', async ({ server, team }) => {
+    const { task, phone } = await startPhoneWithDraft(server, team, startOfflineSession);
+    await phone.dispatch(sendFormDrafts(task.id));
+    phone.dispatch(formDraftChanged(buildDraft(task, { notes: 'Fan replaced' })));
+    await phone.dispatch(sendFormDrafts(task.id));
+    expect(phone.mutations).toHaveLength(1);
+  });
+
+  test('is kept when the queue cannot be written', async ({ server, team }) => {
+    const { task, phone } = await startPhoneWithDraft(server, team, startOfflineSession);
+    // redux-persist logs each failed write.
+    vi.spyOn(console, 'error').mockReturnValue();
+    vi.spyOn(phone.services.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+    await expect(phone.dispatch(sendFormDrafts(task.id))).rejects.toThrow();
+    expect(phone.selectState(selectFormValues, task.id)).toEqual({ notes: 'Fan replaced' });
+  });
+});
+
+describe('the file store', () => {
+  test('refuses a file over 20 MB', async ({ server, team }) => {
+    const { task, phone } = await startPhoneWithDraft(server, team);
+    phone.services.mediaPicker.selectedDocument = buildPickedFile({ sizeBytes: MAX_FILE_SIZE_BYTES + 1 });
+    const picking = phone.dispatch(pickDraftMedia(buildFormTarget(task, {}, 'invoice'), 'documents', 1));
+    await expect(picking).rejects.toMatchObject({ code: 'payload_too_large' });
+  });
+
+  test('keeps only the files of drafts and of the queue after a restart', async ({ server, team }) => {
+    const { task, phone } = await startPhoneWithDraft(server, team, startOfflineSession);
+    const [draftPhoto] = await phone.dispatch(pickDraftMedia(PHOTO_TARGET, 'camera', 1));
+    const [removedPhoto] = await phone.dispatch(pickDraftMedia(PHOTO_TARGET, 'camera', 1));
+    phone.dispatch(draftPhotosRemoved([removedPhoto.id]));
+    const [formPhoto] = await phone.dispatch(pickDraftMedia(buildFormTarget(task), 'camera', 1));
+    const [queuedPhoto] = await phone.pickPhotos(1);
+    await phone.addComment(task, { photos: [queuedPhoto] });
+
+    await phone.restartApp();
+    await waitFor(async () =>
+      expect(await phone.services.fileStore.listFileIds(team.employee.id)).toEqual([
+        draftPhoto.id,
+        formPhoto.id,
+        queuedPhoto.id,
+      ]),
+    );
+  });
+});
