@@ -1,0 +1,24 @@
+import { chooseAddressText } from './address-text';
+
+const HOUSE = { label: '1420 P Street NW, Washington', matchLevel: 'address', isHighConfidence: true };
+const STREET = { label: 'P Street NW, Washington', matchLevel: 'street', isHighConfidence: false };
+
+test('completes a partly typed address', () => {
+  expect(chooseAddressText('1420 p st', HOUSE)).toBe(HOUSE.label);
+});
+
+test('corrects a typo', () => {
+  expect(chooseAddressText('1420 P Stret', HOUSE)).toBe(HOUSE.label);
+});
+
+test.each(['1420 P St NW, Suite 300', '1420 P St Apt B'])('keeps the unit of %s', (typedText) => {
+  expect(chooseAddressText(typedText, HOUSE)).toBe(typedText);
+});
+
+test('takes the label when the dispatcher chooses another house', () => {
+  expect(chooseAddressText('1421 P St', { ...HOUSE, isHighConfidence: false })).toBe(HOUSE.label);
+});
+
+test('keeps a house number that only matched its street', () => {
+  expect(chooseAddressText('9000 P Street NW', STREET)).toBe('9000 P Street NW');
+});
