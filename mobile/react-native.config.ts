@@ -1,8 +1,7 @@
-const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+const hasFirebase = Boolean(process.env.GOOGLE_SERVICES_JSON) || Boolean(process.env.GOOGLE_SERVICES_PLIST);
 
 // Firebase cannot start without a Google services file, so a build without one leaves its native code out.
-const firebaseLinking =
-  GOOGLE_SERVICES_JSON || GOOGLE_SERVICES_PLIST ? {} : { platforms: { android: null, ios: null } };
+const firebaseLinking = hasFirebase ? {} : { platforms: { android: null, ios: null } };
 
 export default {
   dependencies: {

@@ -113,6 +113,12 @@ describe('reconnecting', () => {
     expect(sockets).toHaveLength(2);
   });
 
+  test('replaces an unfinished attempt when started again', () => {
+    client.start();
+    client.start();
+    expect(sockets).toMatchObject([{ isClosed: true }, { isClosed: false }]);
+  });
+
   test.for(['pause', 'stop'])('stays closed after %s', (methodName) => {
     connectClient();
     client[methodName]();

@@ -42,6 +42,7 @@ export function MessageBubble({ entry, showsSenderName, onOpenPhoto }: MessageBu
   const styles = useStyles();
   const formatter = useFormatter();
   const isOwnSide = delivery !== null;
+  const isStored = delivery === null || delivery === 'sent' || delivery === 'read';
 
   return (
     <View
@@ -64,9 +65,11 @@ export function MessageBubble({ entry, showsSenderName, onOpenPhoto }: MessageBu
         </Text>
       )}
       <Row gap="xs" justify="flex-end">
-        <Text variant="caption" color={isOwnSide ? 'onHeader' : 'secondaryText'}>
-          {formatter.formatTime(sentAt)}
-        </Text>
+        {isStored && (
+          <Text variant="caption" color={isOwnSide ? 'onHeader' : 'secondaryText'}>
+            {formatter.formatTime(sentAt)}
+          </Text>
+        )}
         {delivery && <DeliveryMark delivery={delivery} color="onHeader" />}
       </Row>
     </View>

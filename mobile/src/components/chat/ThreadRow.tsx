@@ -8,8 +8,10 @@ import { selectChatDraft } from '../../store/chat/chat-drafts-slice';
 import type { ThreadSummary } from '../../store/chat/chat-selectors';
 import { selectThreadEntries, type ThreadEntry } from '../../store/chat/thread-entries';
 import { useAppSelector } from '../../store/hooks';
-import { Avatar, Badge, Column, Row, spacing, Text, TouchableCard } from '../ui';
+import { Avatar, Badge, Card, Column, radii, Row, Skeleton, spacing, Text, TouchableCard } from '../ui';
 import { DeliveryMark } from './DeliveryMark';
+
+const AVATAR_SIZE = 46;
 
 function describeEntry(
   { text, senderId, senderName }: ThreadEntry,
@@ -49,7 +51,7 @@ export function ThreadRow({ thread, now, onPress }: ThreadRowProps): ReactNode {
       onPress={onPress}
       style={styles.card}
     >
-      <Avatar name={employeeName} size={46} />
+      <Avatar name={employeeName} size={AVATAR_SIZE} />
       <Column flex gap="xxs">
         <Row>
           <Text variant="cardTitle" numberOfLines={1} style={styles.flexible}>
@@ -86,6 +88,18 @@ export function ThreadRow({ thread, now, onPress }: ThreadRowProps): ReactNode {
         </Row>
       </Column>
     </TouchableCard>
+  );
+}
+
+export function ThreadRowSkeleton(): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={radii.pill} />
+      <Column flex gap="sm">
+        <Skeleton width="45%" />
+        <Skeleton width="85%" height={12} />
+      </Column>
+    </Card>
   );
 }
 

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NotificationsBanner } from '../../components/chat/NotificationsBanner';
-import { ThreadRow } from '../../components/chat/ThreadRow';
+import { ThreadRow, ThreadRowSkeleton } from '../../components/chat/ThreadRow';
 import { ThreadsGate } from '../../components/chat/ThreadsGate';
 import { TabHeader } from '../../components/layout/ScreenHeaders';
 import {
@@ -12,7 +12,6 @@ import {
   PullToRefresh,
   Screen,
   SearchField,
-  SkeletonList,
   spacing,
   useBottomInset,
 } from '../../components/ui';
@@ -22,6 +21,18 @@ import { selectCompany, selectUser } from '../../store/account-slice';
 import { selectThreadSummaries, selectUnreadMessageCount } from '../../store/chat/chat-selectors';
 import { refreshThreads } from '../../store/chat/chat-thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+
+const SKELETON_ROW_COUNT = 5;
+
+function ThreadListSkeleton(): ReactNode {
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={styles.section}>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <ThreadRowSkeleton key={index} />
+      ))}
+    </View>
+  );
+}
 
 function NoEmployees(): ReactNode {
   const navigation = useNavigation();
@@ -57,7 +68,7 @@ function ThreadList(): ReactNode {
   );
   return (
     <>
-      <View style={styles.search}>
+      <View style={styles.section}>
         <SearchField label="Search chats" value={searchText} onChangeText={setSearchText} />
       </View>
       {matchingThreads.length === 0 ? (
@@ -100,11 +111,11 @@ export function ChatListScreen(): ReactNode {
         subtitle={unreadCount > 0 ? formatCount(unreadCount, 'unread message') : companyName}
       />
       <NotificationsBanner />
-      <ThreadsGate skeleton={<SkeletonList />}>
+      <ThreadsGate skeleton={<ThreadListSkeleton />}>
         <ThreadList />
       </ThreadsGate>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md } });
+const styles = StyleSheet.create({ section: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md } });

@@ -60,8 +60,13 @@ export class SocketClient {
   /** Connects without waiting for the backoff, or checks that the open socket still works. */
   start(): void {
     this.mode = 'started';
-    if (this.isConnected.getValue()) this.sendPing();
-    else this.openSocket();
+    if (this.isConnected.getValue()) {
+      this.sendPing();
+      return;
+    }
+    // An attempt that began on the previous network would hang until its timeout.
+    this.discardSocket();
+    this.openSocket();
   }
 
   /** Closes the socket once no message is in flight. sendMessage still opens one for its own use. */
@@ -123,8 +128,10 @@ export class SocketClient {
     this.scheduleStep(() => this.closeSocket(), RESPONSE_TIMEOUT_MS);
 
     const authFrame: ClientFrame = { type: 'auth', token: this.options.token };
-    socket.onopen = () => socket.send(JSON.stringify(authFrame));
-    // A socket that was given up can still emit events.
+    // A discarded socket can still emit events.
+    socket.onopen = () => {
+      if (socket === this.socket) socket.send(JSON.stringify(authFrame));
+    };
     socket.onmessage = ({ data }) => {
       const frame = parseFrame(data);
       if (frame && socket === this.socket) this.handleFrame(frame);
@@ -161,10 +168,14 @@ export class SocketClient {
     if (this.mode === 'paused' && this.unacknowledgedMessages.size === 0) this.closeSocket();
   }
 
-  private closeSocket(): void {
+  private discardSocket(): void {
     const { socket } = this;
     this.socket = null;
     socket?.close();
+  }
+
+  private closeSocket(): void {
+    this.discardSocket();
     clearTimeout(this.timer);
     this.isConnected.setValue(false);
     this.unacknowledgedMessages.forEach(({ reject }) =>
