@@ -52,3 +52,8 @@ export type UserListResponse = z.infer<typeof userListResponseSchema>;
 export function isAssignable(user: Pick<User, 'role' | 'active'>): boolean {
   return user.role === 'employee' && user.active;
 }
+
+/** The user has been invited and has never signed in. */
+export function isInvitationPending(user: Pick<User, 'active' | 'lastSeenAt'>): boolean {
+  return user.active && user.lastSeenAt === null;
+}

@@ -15,6 +15,8 @@ function postInvitation(admin, fields = {}) {
 
 const patchUser = (admin, user, fields) => admin.api.patch(`/users/${user.id}`, fields);
 
+const listMailsTo = (server, email) => server.mailer.messages.filter((message) => message.to === email);
+
 describe('invitation', () => {
   test('creates an active user who has never signed in', async ({ team }) => {
     const { body } = await postInvitation(team.admin);
@@ -24,8 +26,33 @@ describe('invitation', () => {
   test('e-mails the invited user', async ({ server, team }) => {
     const { body } = await postInvitation(team.admin);
     await expect
-      .poll(() => server.mailer.messages.find((message) => message.to === body.user.email)?.text)
+      .poll(() => listMailsTo(server, body.user.email)[0]?.text)
       .toContain('Alex Kim has invited you to join Capital Mechanical');
+  });
+
+  test('escapes names in the HTML of the e-mail', async ({ server, team }) => {
+    const { body } = await postInvitation(team.admin, { displayName: '<b>Priya</b> & Co' });
+    await expect
+      .poll(() => listMailsTo(server, body.user.email)[0]?.html)
+      .toContain('Hello &lt;b&gt;Priya&lt;/b&gt; &amp; Co,');
+  });
+
+  test('is sent again on request', async ({ server, team }) => {
+    const { body } = await postInvitation(team.admin);
+    await team.admin.api.post(`/users/${body.user.id}/invitation`);
+    await expect.poll(() => listMailsTo(server, body.user.email)).toHaveLength(2);
+  });
+
+  test('is sent to a corrected address', async ({ server, team }) => {
+    const { body } = await postInvitation(team.admin);
+    const email = createUniqueEmail();
+    await patchUser(team.admin, body.user, { email });
+    await expect.poll(() => listMailsTo(server, email)).toHaveLength(1);
+  });
+
+  test('is not sent again to a user who has signed in', async ({ team }) => {
+    const response = await team.admin.api.post(`/users/${team.employee.id}/invitation`);
+    expect(response).toMatchObject(buildErrorResponse(400, 'validation_failed'));
   });
 
   test.for(['dispatcher', 'employee'])('returns 403 to the %s', async (role, { team }) => {

@@ -8,7 +8,7 @@ import {
 import { runInTransaction } from '../../database/transaction';
 import { defineRoute, type Route } from '../../http/route';
 import { listTeamMembers } from './users.queries';
-import { editUser, inviteUser } from './users.service';
+import { editUser, inviteUser, resendInvitation } from './users.service';
 
 export const userRoutes: Route[] = [
   defineRoute({
@@ -28,6 +28,14 @@ export const userRoutes: Route[] = [
     response: userResponseSchema,
     handle: (context, { body }) =>
       runInTransaction(context, async (transaction) => ({ user: await inviteUser(transaction, body) })),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/users/:id/invitation',
+    summary: 'Send the invitation again to a user who has never signed in',
+    access: 'admin',
+    params: idParamsSchema,
+    handle: (context, { params }) => resendInvitation(context, params.id),
   }),
   defineRoute({
     method: 'patch',

@@ -1,5 +1,10 @@
 import { ApiError, createNotFoundError, createValidationError } from '@waypost/domain/errors';
-import type { InviteUserRequest, UpdateUserRequest, User } from '@waypost/domain/user';
+import {
+  isInvitationPending,
+  type InviteUserRequest,
+  type UpdateUserRequest,
+  type User,
+} from '@waypost/domain/user';
 import type { UserContext } from '../../context';
 import { enqueueJobs } from '../../jobs/job';
 import { publishEvents } from '../../realtime/server-events';
@@ -23,21 +28,34 @@ function publishUserChange({ database, company }: UserContext, userId: string): 
   return publishEvents(database, [{ type: 'user_changed', companyId: company.id, userId }]);
 }
 
+function enqueueInvitation(context: UserContext, { email, displayName, role }: User): Promise<void> {
+  const { company, user: inviter } = context;
+  return enqueueJobs(context, sendInvitationJob, [
+    {
+      email,
+      displayName,
+      role,
+      companyName: company.name,
+      inviterName: inviter.displayName,
+      inviterEmail: inviter.email,
+    },
+  ]);
+}
+
 export async function inviteUser(transaction: UserContext, request: InviteUserRequest): Promise<User> {
   assertAdminIsDispatcher(request);
   const user = await insertUser(transaction, request);
-  if (user.active) {
-    await enqueueJobs(transaction, sendInvitationJob, [
-      {
-        email: user.email,
-        displayName: user.displayName,
-        companyName: transaction.company.name,
-        inviterName: transaction.user.displayName,
-      },
-    ]);
-  }
+  if (user.active) await enqueueInvitation(transaction, user);
   await publishUserChange(transaction, user.id);
   return user;
+}
+
+export async function resendInvitation(context: UserContext, userId: string): Promise<void> {
+  const user = await getUser(context, userId);
+  if (!isInvitationPending(user)) {
+    throw createValidationError('id', 'must refer to an active user who has never signed in');
+  }
+  await enqueueInvitation(context, user);
 }
 
 export async function editUser(
@@ -59,6 +77,8 @@ export async function editUser(
   if (!dispatchers.some((dispatcher) => dispatcher.isAdmin)) {
     throw new ApiError('last_admin_required', `User ${userId} is the last active admin of the company`);
   }
+  if (user.email !== previousUser.email && isInvitationPending(user))
+    await enqueueInvitation(transaction, user);
   await publishUserChange(transaction, userId);
   return user;
 }
