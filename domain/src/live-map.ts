@@ -49,7 +49,7 @@ function compareCurrentTasks(first: MapTask, second: MapTask): number {
 }
 
 /** The open task that the employee last checked in at, or else their next accepted or assigned one. */
-export function findCurrentTask(tasks: MapTask[], employeeId: string): MapTask | undefined {
+export function findCurrentTask<Item extends MapTask>(tasks: Item[], employeeId: string): Item | undefined {
   return tasks
     .filter((task) => task.assigneeId === employeeId && isOpenStatus(task.status))
     .sort(compareCurrentTasks)[0];

@@ -6,10 +6,11 @@ import { tasksChanged } from './sync-actions';
 
 export const liveMapApi = serverApi.injectEndpoints({
   endpoints: (build) => ({
-    // Provides no TaskList tag, which would reload thousands of tasks for each change. See watchMapTasks.
     listMapTasks: build.query<MapTask[], string>({
       query: (date) => ({ url: '/map-tasks', params: { date } }),
       transformResponse: (response: MapTasksResponse) => response.tasks,
+      // Only a full refresh invalidates this tag. TaskList would reload every task for each change.
+      providesTags: ['Task'],
     }),
   }),
 });

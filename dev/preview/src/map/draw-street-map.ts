@@ -5,6 +5,8 @@ import { hashCell, MAIN_ROAD_INTERVAL, sampleNoise, type StreetGrid } from './st
 const PLAZA_INTERVAL = 2 * MAIN_ROAD_INTERVAL;
 const RIVER_INTERVAL = 70;
 const MIN_CELL_PIXELS_FOR_BUILDINGS = 60;
+/** Streets fade out below this cell size. */
+const OPAQUE_STREET_CELL_PIXELS = 11;
 const SEEDS = {
   park: 3,
   woods: 4,
@@ -82,7 +84,7 @@ function buildRivers(grid: StreetGrid): Path2D {
   const columns = grid.listColumns(0.5);
   for (const row of grid.listRows(RIVER_INTERVAL)) {
     const locateBank = (column: number, side: number): Pixel => {
-      const meander = (sampleNoise(column / 24, row, SEEDS.river) - 0.5) * 34;
+      const meander = 20 + 22 * sampleNoise(column / 24, row, SEEDS.river);
       const halfWidth = 0.7 + 1.5 * sampleNoise(column / 7, row + side, SEEDS.river);
       return grid.locateNode(column, row + meander + side * halfWidth);
     };
@@ -121,7 +123,7 @@ function buildAvenues(grid: StreetGrid): { avenues: Path2D; plazas: Path2D } {
     const start = grid.locateNode(column, row);
     // Hashing the diagonal and not the node makes an avenue continue from plaza to plaza.
     const directions = [-1, 1].filter(
-      (direction) => hashCell(column - direction * row, direction, SEEDS.avenue) < 0.42,
+      (direction) => hashCell(column - direction * row, direction, SEEDS.avenue) < 0.33,
     );
     for (const direction of directions) {
       addLine(avenues, [start, grid.locateNode(column + direction * PLAZA_INTERVAL, row + PLAZA_INTERVAL)]);
@@ -151,7 +153,9 @@ export function drawStreetMap(context: CanvasRenderingContext2D, grid: StreetGri
   context.lineJoin = 'round';
   fillPath(buildParks(grid), colors.park);
   fillPath(buildBuildings(grid), colors.building);
+  context.globalAlpha = Math.min(1, grid.cellPixels / OPAQUE_STREET_CELL_PIXELS);
   strokePath(buildStreets(grid), colors.street, streetWidth);
+  context.globalAlpha = 1;
   fillPath(buildRivers(grid), colors.water);
   strokePath(buildMainRoads(grid), colors.avenue, streetWidth * 1.7);
   strokePath(avenues, colors.avenue, streetWidth * 2.3);

@@ -1,11 +1,11 @@
-// A street grid that covers the world. It depends only on position, so a place looks the same on every map.
+// A street grid that covers the world. It depends only on position, so an area looks the same on every map.
 import type { Pixel, Size } from '@waypost/mobile/components/map/map-geometry';
 
-/** Grid lengths are pixels at this zoom level, which are about one metre each. */
+/** BLOCK_SIZE is in pixels at this zoom level, which are about one metre each. */
 const GRID_ZOOM = 17;
 const BLOCK_SIZE = 135;
-const MAX_BEND = 560;
-const BEND_PERIOD_BLOCKS = 17;
+const MAX_BEND_CELLS = 4.5;
+const BEND_PERIOD_CELLS = 24;
 const MIN_CELL_PIXELS = 6;
 
 /** Every fifth street is a main road, and zooming out merges 5 × 5 cells into one. */
@@ -32,19 +32,17 @@ export function sampleNoise(x: number, y: number, seed: number): number {
   return interpolateSmoothly(sampleRow(row), sampleRow(row + 1), y - row);
 }
 
-/** The coordinate of street `index` where it meets `crossIndex`. Streets are unevenly spaced and bend gently. */
+/** Where street `index` meets `crossIndex`, in cells. Streets are unevenly spaced and bend gently. */
 function locateStreet(index: number, crossIndex: number, seed: number): number {
   const spacingOffset = (sampleNoise(index, 0, seed) - 0.5) * 0.55;
-  const bend = sampleNoise(index / BEND_PERIOD_BLOCKS, crossIndex / BEND_PERIOD_BLOCKS, seed) ** 2;
-  return (index + spacingOffset) * BLOCK_SIZE + bend * MAX_BEND;
+  const bend = sampleNoise(index / BEND_PERIOD_CELLS, crossIndex / BEND_PERIOD_CELLS, seed) ** 3;
+  return index + spacingOffset + bend * MAX_BEND_CELLS;
 }
 
 /** The part of the grid that one view shows, at the level of detail of its zoom. */
 export class StreetGrid {
   /** The average edge of a cell on screen. */
   readonly cellPixels: number;
-  private readonly blocksPerCell: number;
-  private readonly scale: number;
   private readonly origin: Pixel;
   private readonly size: Size;
 
@@ -52,20 +50,15 @@ export class StreetGrid {
   constructor(origin: Pixel, zoom: number, size: Size) {
     this.origin = origin;
     this.size = size;
-    this.scale = 2 ** (zoom - GRID_ZOOM);
-    this.blocksPerCell = 1;
-    while (this.blocksPerCell * BLOCK_SIZE * this.scale < MIN_CELL_PIXELS)
-      this.blocksPerCell *= MAIN_ROAD_INTERVAL;
-    this.cellPixels = this.blocksPerCell * BLOCK_SIZE * this.scale;
+    this.cellPixels = BLOCK_SIZE * 2 ** (zoom - GRID_ZOOM);
+    while (this.cellPixels < MIN_CELL_PIXELS) this.cellPixels *= MAIN_ROAD_INTERVAL;
   }
 
   /** The screen position of a crossing. Fractions give positions inside a cell. */
   locateNode(column: number, row: number): Pixel {
-    const blockColumn = column * this.blocksPerCell;
-    const blockRow = row * this.blocksPerCell;
     return {
-      x: locateStreet(blockColumn, blockRow, 1) * this.scale - this.origin.x,
-      y: locateStreet(blockRow, blockColumn, 2) * this.scale - this.origin.y,
+      x: locateStreet(column, row, 1) * this.cellPixels - this.origin.x,
+      y: locateStreet(row, column, 2) * this.cellPixels - this.origin.y,
     };
   }
 
@@ -85,7 +78,7 @@ export class StreetGrid {
 
   private listIndexes(start: number, length: number, interval: number): number[] {
     const intervalPixels = this.cellPixels * interval;
-    const first = Math.floor((start - MAX_BEND * this.scale) / intervalPixels) - 1;
+    const first = Math.floor((start - MAX_BEND_CELLS * this.cellPixels) / intervalPixels) - 1;
     const last = Math.ceil((start + length) / intervalPixels) + 1;
     return Array.from({ length: last - first + 1 }, (_, offset) => (first + offset) * interval);
   }

@@ -17,7 +17,7 @@ import { useMapComponents } from './use-map-components';
 
 const DEFAULT_SIZES = { avatarSize: 38, haloSize: 44 };
 const SELECTED_SIZES = { avatarSize: 46, haloSize: 64 };
-const CAPTION_WIDTH = 96;
+const CAPTION_WIDTH = 84;
 const CAPTION_HEIGHT = 20;
 
 /** The same in both themes, because the text on it is always white. */
@@ -46,6 +46,7 @@ export function EmployeeMarker({
   const styles = useStyles();
   const { avatarSize, haloSize } = isSelected ? SELECTED_SIZES : DEFAULT_SIZES;
   const isStale = staleAge !== undefined;
+  const layer = isStale ? MARKER_LAYERS.staleEmployee : MARKER_LAYERS.employee;
   const height = haloSize + (isStale ? CAPTION_HEIGHT : 0);
 
   return (
@@ -55,7 +56,7 @@ export function EmployeeMarker({
       width={isStale ? CAPTION_WIDTH : haloSize}
       height={height}
       anchorY={haloSize / 2 / height}
-      zIndex={isSelected ? MARKER_LAYERS.selected : MARKER_LAYERS.employee}
+      zIndex={isSelected ? MARKER_LAYERS.selected : layer}
       appearanceKey={[name, staleAge, isSelected].join()}
       onPress={onPress}
     >

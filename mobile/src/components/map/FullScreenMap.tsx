@@ -18,12 +18,13 @@ interface FullScreenMapProps extends Omit<MapCanvasProps, 'padding' | 'style' | 
 export function FullScreenMap({ filters, buttons, cards, ...mapProps }: FullScreenMapProps): ReactNode {
   const insets = useSafeAreaInsets();
   const cardsBottom = useBottomInset() + spacing.md;
-  const [cardsHeight, setCardsHeight] = useState(0);
-  const padding = { top: insets.top + spacing.md + sizes.touchTarget, bottom: cardsBottom + cardsHeight };
+  const [cardsHeight, setCardsHeight] = useState<number | null>(null);
+  const padding = { top: insets.top + spacing.md + sizes.touchTarget, bottom: cardsHeight ?? 0 };
 
   return (
     <Screen>
-      <MapCanvas padding={padding} style={StyleSheet.absoluteFill} {...mapProps} />
+      {/* The first focus must be fitted to the area that the cards leave free. */}
+      {cardsHeight !== null && <MapCanvas padding={padding} style={StyleSheet.absoluteFill} {...mapProps} />}
       <Row gap="none" align="flex-start" style={[styles.overlay, { paddingTop: insets.top }]}>
         <Column flex gap="none" style={styles.overlay}>
           {filters}
@@ -36,8 +37,9 @@ export function FullScreenMap({ filters, buttons, cards, ...mapProps }: FullScre
         </Column>
       </Row>
       <Column
+        testID="map-cards"
         gap="sm"
-        style={[styles.overlay, styles.cards, { bottom: cardsBottom }]}
+        style={[styles.overlay, styles.cards, { paddingBottom: cardsBottom }]}
         onLayout={({ nativeEvent }) => setCardsHeight(nativeEvent.layout.height)}
       >
         {cards}
@@ -51,5 +53,5 @@ const styles = StyleSheet.create({
   badge: { paddingLeft: spacing.lg },
   firstBadge: { paddingTop: spacing.lg },
   buttons: { paddingTop: spacing.md, paddingRight: spacing.lg },
-  cards: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  cards: { position: 'absolute', bottom: 0, left: spacing.lg, right: spacing.lg },
 });

@@ -39,6 +39,12 @@ export function Pin({
     bottom: tipHeight,
     left: (markerSize - headSize) / 2,
   };
+  const radius = headSize / 2;
+  const roundCorners = {
+    borderTopLeftRadius: radius,
+    borderTopRightRadius: radius,
+    borderBottomLeftRadius: radius,
+  };
 
   return (
     <Marker
@@ -49,7 +55,7 @@ export function Pin({
       appearanceKey={[color, icon, stopNumber, isSelected].join()}
       {...props}
     >
-      <View style={[styles.drop, headStyle, { borderRadius: headSize / 2, backgroundColor: color }]} />
+      <View style={[styles.drop, headStyle, roundCorners, { backgroundColor: color }]} />
       <View style={[styles.content, headStyle]}>
         {stopNumber === undefined ? (
           <Icon name={icon} size={Math.round(headSize * 0.46)} color="surface" />

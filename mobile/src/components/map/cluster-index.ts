@@ -6,7 +6,7 @@ import { TILE_SIZE, type Bounds } from './map-geometry';
 export const MAX_CLUSTER_ZOOM = 18;
 
 /** A few items merge only where they would hide each other. Many merge sooner, which bounds the marker count. */
-const SPARSE_MAP = { maxItemCount: 60, radius: 20 };
+const SPARSE_MAP = { maxItemCount: 60, radius: 24 };
 const DENSE_MAP_RADIUS = 80;
 
 export type MapItem = Point & { id: string };

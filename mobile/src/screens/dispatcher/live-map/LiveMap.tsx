@@ -12,7 +12,8 @@ import { SearchSheet } from './SearchSheet';
 import { SelectionCard } from './SelectionCard';
 import type { LiveMapData } from './use-live-map-data';
 
-const SEARCH_RESULT_ZOOM = 15;
+/** Selecting zooms in at least this far, where the surrounding streets can be told apart. */
+const MIN_SELECTION_ZOOM = 14;
 
 interface LayerChipProps {
   label: string;
@@ -57,21 +58,22 @@ export function LiveMap({ data, now }: { data: LiveMapData; now: Date }): ReactN
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [search, setSearch] = useState<{ itemIds?: string[] } | null>(null);
 
-  const zoom = camera?.zoom;
+  const selectionZoom = Math.max(camera?.zoom ?? 0, MIN_SELECTION_ZOOM);
   const selectMarker = useCallback(
     (item: MapItem) => {
       setSelectedId(item.id);
-      setFocus({ points: [item], maxZoom: zoom });
+      setFocus({ points: [item], maxZoom: selectionZoom });
     },
-    [setFocus, zoom],
+    [setFocus, selectionZoom],
   );
 
   function selectSearchResult(id: string): void {
     const item = items.find((candidate) => candidate.id === id);
     setSearch(null);
     setSelectedId(id);
+    // An employee without a position has a card but no marker.
     if (!item) return;
-    setFocus({ points: [item], maxZoom: Math.max(zoom ?? 0, SEARCH_RESULT_ZOOM) });
+    selectMarker(item);
     if ('status' in item) setShowsTasks(true);
     else setShowsEmployees(true);
   }

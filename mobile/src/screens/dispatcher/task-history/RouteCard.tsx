@@ -9,7 +9,7 @@ import { useNow } from '../../../hooks/use-now';
 import { listRoutePoints, RouteOverlays, type RouteProps } from './RouteOverlays';
 import { findAcceptance, measureVisit } from './visit-route';
 
-const MAP_MARGIN = 34;
+const MAP_MARGIN = 38;
 
 function Figure({ label, value }: { label: string; value: string | null }): ReactNode {
   return (

@@ -16,21 +16,20 @@ import { useListUsersQuery } from '../../../store/users-api';
 import { AssignSheet } from '../board/bulk-actions/AssignSheet';
 import { CancelSheet } from '../board/bulk-actions/CancelSheet';
 import { RescheduleSheet } from '../board/bulk-actions/RescheduleSheet';
-import type { SelectionAction } from '../board/bulk-actions/selected-tasks';
+import { EndSeriesSheet } from '../series/EndSeriesSheet';
 import { FormResponses } from './FormResponses';
 import { RouteAndTimeline } from './RouteAndTimeline';
+import { ShareProofButton } from './ShareProofButton';
 import { getPrimaryAction, listTaskActions } from './task-actions';
 import { TaskDetails } from './TaskDetails';
 import { TaskNotices } from './TaskNotices';
 import { TaskSummary } from './TaskSummary';
-import { useTaskActions } from './use-task-actions';
-
-type SheetName = SelectionAction | 'menu';
+import { useTaskActions, type TaskSheetName } from './use-task-actions';
 
 interface TaskHistoryProps {
   detail: TaskDetail;
-  openSheet: SheetName | null;
-  onSheetChange: (name: SheetName | null) => void;
+  openSheet: TaskSheetName | null;
+  onSheetChange: (name: TaskSheetName | null) => void;
   onRefresh: () => Promise<unknown>;
 }
 
@@ -72,6 +71,9 @@ function TaskHistory({ detail, openSheet, onSheetChange, onRefresh }: TaskHistor
       {openSheet === 'assign' && <AssignSheet {...sheetProps} />}
       {openSheet === 'reschedule' && <RescheduleSheet {...sheetProps} />}
       {openSheet === 'cancel' && <CancelSheet {...sheetProps} />}
+      {openSheet === 'cancelFollowing' && task.seriesId ? (
+        <EndSeriesSheet seriesId={task.seriesId} task={task} onClose={closeSheet} />
+      ) : null}
     </>
   );
 }
@@ -79,7 +81,7 @@ function TaskHistory({ detail, openSheet, onSheetChange, onRefresh }: TaskHistor
 export function TaskHistoryScreen({ route }: ScreenProps<'TaskHistory'>): ReactNode {
   const query = useGetTaskDetailQuery(route.params.taskId);
   const task = query.currentData?.task;
-  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const [openSheet, setOpenSheet] = useState<TaskSheetName | null>(null);
 
   return (
     <Screen>
@@ -88,12 +90,15 @@ export function TaskHistoryScreen({ route }: ScreenProps<'TaskHistory'>): ReactN
         subtitle={task && `#${task.number} · ${task.clientName || task.address}`}
         actions={
           task && (
-            <IconButton
-              variant="header"
-              icon="ellipsis-horizontal"
-              label="Task actions"
-              onPress={() => setOpenSheet('menu')}
-            />
+            <>
+              <ShareProofButton task={task} />
+              <IconButton
+                variant="header"
+                icon="ellipsis-horizontal"
+                label="Task actions"
+                onPress={() => setOpenSheet('menu')}
+              />
+            </>
           )
         }
       />

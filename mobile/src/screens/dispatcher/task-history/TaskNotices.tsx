@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { describeEvent } from '../../../components/tasks/timeline/describe-event';
 import { Banner } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/routes';
+import { SeriesBanner } from '../series/SeriesBanner';
 
 /** What a dispatcher should know about the task before acting on it. */
 export function TaskNotices({ detail: { task, events } }: { detail: TaskDetail }): ReactNode {
@@ -31,8 +32,8 @@ export function TaskNotices({ detail: { task, events } }: { detail: TaskDetail }
         <Banner
           severity="error"
           icon="hand-left"
-          title="The visit failed"
-          message={`${describeEvent(failedVisit).label}. Reported by ${failedVisit.userName}.`}
+          title={describeEvent(failedVisit).label}
+          message={failedVisit.text ?? `Reported by ${failedVisit.userName}.`}
         />
       )}
       {task.hasConflictingWork && (
@@ -69,6 +70,7 @@ export function TaskNotices({ detail: { task, events } }: { detail: TaskDetail }
           onPress={() => navigation.push('TaskHistory', { taskId: replacesTaskId })}
         />
       ) : null}
+      {task.seriesId ? <SeriesBanner seriesId={task.seriesId} /> : null}
     </>
   );
 }

@@ -6,6 +6,7 @@ const TASK = {
   checkInState: null,
   failedVisitAt: null,
   replacedByTaskId: null,
+  seriesId: null,
 };
 
 test.each([

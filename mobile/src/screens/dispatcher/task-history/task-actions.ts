@@ -11,7 +11,8 @@ export type TaskActionName =
   | 'message'
   | 'call'
   | 'duplicate'
-  | 'cancel';
+  | 'cancel'
+  | 'cancelFollowing';
 
 /** The actions that the task's state allows, in menu order. */
 export function listTaskActions(task: Task): TaskActionName[] {
@@ -27,6 +28,7 @@ export function listTaskActions(task: Task): TaskActionName[] {
     ['call', Boolean(task.clientPhone)],
     ['duplicate', true],
     ['cancel', isEditable],
+    ['cancelFollowing', isEditable && task.seriesId !== null],
   ];
   return availability.filter(([, isAvailable]) => isAvailable).map(([name]) => name);
 }

@@ -7,12 +7,13 @@ import type { ScreenProps } from '../../../navigation/routes';
 import type { SelectionAction } from '../board/bulk-actions/selected-tasks';
 import type { TaskActionName } from './task-actions';
 
+export type TaskSheetName = SelectionAction | 'cancelFollowing' | 'menu';
 export type TaskActions = Record<TaskActionName, SheetAction>;
 
 export function useTaskActions(
   task: Task,
   assigneeName: string | undefined,
-  openSheet: (name: SelectionAction) => void,
+  openSheet: (name: TaskSheetName) => void,
 ): TaskActions {
   const navigation = useNavigation<ScreenProps<'TaskHistory'>['navigation']>();
   const { callPhone } = useExternalApps();
@@ -67,6 +68,17 @@ export function useTaskActions(
       icon: 'copy',
       onPress: () => navigation.navigate('TaskEditor', { mode: 'duplicate', taskId }),
     },
-    cancel: { title: 'Cancel task', icon: 'ban', isDestructive: true, onPress: () => openSheet('cancel') },
+    cancel: {
+      title: task.seriesId ? 'Cancel this visit' : 'Cancel task',
+      icon: 'ban',
+      isDestructive: true,
+      onPress: () => openSheet('cancel'),
+    },
+    cancelFollowing: {
+      title: 'Cancel this and following visits',
+      icon: 'stop-circle',
+      isDestructive: true,
+      onPress: () => openSheet('cancelFollowing'),
+    },
   };
 }

@@ -5,9 +5,8 @@ import { isOpenStatus } from '@waypost/domain/task-status';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LocationBanner } from '../../../components/location/LocationBanner';
-import { TaskCard } from '../../../components/tasks/TaskCard';
-import { Button, EmptyState, spacing, useBottomInset } from '../../../components/ui';
-import { useExternalApps } from '../../../hooks/use-external-apps';
+import { EmptyState, spacing, useBottomInset } from '../../../components/ui';
+import { DestinationCard } from './DestinationCard';
 import type { TaskMapProps } from './TaskMap';
 
 function sortNearestFirst(tasks: Task[], position: Point | null): Task[] {
@@ -18,7 +17,6 @@ function sortNearestFirst(tasks: Task[], position: Point | null): Task[] {
 
 /** Replaces the map in a build without maps. */
 export function NearestTaskList({ tasks, position, onOpenTask }: TaskMapProps): ReactNode {
-  const { openDirections } = useExternalApps();
   const bottomInset = useBottomInset();
   const openTasks = tasks.filter(({ status }) => isOpenStatus(status));
 
@@ -40,17 +38,7 @@ export function NearestTaskList({ tasks, position, onOpenTask }: TaskMapProps): 
       contentContainerStyle={{ padding: spacing.lg, paddingBottom: bottomInset + spacing.lg }}
       renderItem={({ item: task }) => (
         <View style={styles.item}>
-          <TaskCard showsDate task={task} position={position} onPress={() => onOpenTask(task)}>
-            <Button
-              flex
-              isCompact
-              variant="secondary"
-              icon="navigate"
-              label="Navigate"
-              accessibilityLabel={`Navigate to ${task.title}`}
-              onPress={() => openDirections(task)}
-            />
-          </TaskCard>
+          <DestinationCard task={task} position={position} onPress={() => onOpenTask(task)} />
         </View>
       )}
     />

@@ -1,32 +1,17 @@
 import type { Point } from '@waypost/domain/geo';
 import type { Task } from '@waypost/domain/task';
-import { groupTasksByDate, OVERDUE_GROUP_KEY } from '@waypost/domain/task-groups';
 import { isOpenStatus } from '@waypost/domain/task-status';
-import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { LocationBanner } from '../../../components/location/LocationBanner';
-import { useLocationProblem } from '../../../components/location/location-problems';
+import { useState, type ReactNode } from 'react';
 import { ClusteredMarkers } from '../../../components/map/ClusteredMarkers';
 import { OwnPositionMarker } from '../../../components/map/DotMarkers';
 import { FullScreenMap } from '../../../components/map/FullScreenMap';
-import { MapNotice } from '../../../components/map/MapNotice';
 import { TaskPin } from '../../../components/map/Pin';
 import { useMapFocus } from '../../../components/map/use-map-focus';
 import { TaskCard } from '../../../components/tasks/TaskCard';
-import {
-  createThemedStyles,
-  FilterChip,
-  FilterChipBar,
-  IconButton,
-  radii,
-  Sheet,
-} from '../../../components/ui';
-import { useFormatter } from '../../../hooks/use-formatter';
-import { useNow } from '../../../hooks/use-now';
+import { FilterChip, FilterChipBar, IconButton, Sheet } from '../../../components/ui';
 import type { MapCamera } from '../../../services/map-components';
-import { numberStops } from './stop-numbers';
-
-const ALL_DAYS_KEY = 'all';
+import { TaskMapCard } from './TaskMapCard';
+import { ALL_DAYS_KEY, useDayFilters, type DayFilter } from './use-day-filters';
 
 export interface TaskMapProps {
   tasks: Task[];
@@ -34,34 +19,7 @@ export interface TaskMapProps {
   onOpenTask: (task: Task) => void;
 }
 
-interface DayFilter {
-  key: string;
-  label: string;
-  tasks: Task[];
-  stopNumbers: Map<string, number>;
-}
-
-/** The first filter has every task, with the stop numbers of the next working day. */
-function useDayFilters(allTasks: Task[]): [DayFilter, ...DayFilter[]] {
-  const formatter = useFormatter();
-  const now = useNow();
-  return useMemo(() => {
-    const tasks = allTasks.filter(({ status }) => isOpenStatus(status) || status === 'completed');
-    const days = groupTasksByDate(tasks, now, formatter.timezone).map((group) => ({
-      ...group,
-      label: group.key === OVERDUE_GROUP_KEY ? 'Overdue' : formatter.formatRelativeDate(group.key, now),
-      stopNumbers: numberStops(group.tasks),
-    }));
-    return [
-      { key: ALL_DAYS_KEY, label: 'All', tasks, stopNumbers: numberStops(days[0]?.tasks ?? []) },
-      ...days,
-    ];
-  }, [allTasks, now, formatter]);
-}
-
 export function TaskMap({ tasks, position, onOpenTask }: TaskMapProps): ReactNode {
-  const styles = useStyles();
-  const hasLocationProblem = Boolean(useLocationProblem());
   const filters = useDayFilters(tasks);
   const [filterKey, setFilterKey] = useState(ALL_DAYS_KEY);
   const filter = filters.find(({ key }) => key === filterKey) ?? filters[0];
@@ -120,22 +78,7 @@ export function TaskMap({ tasks, position, onOpenTask }: TaskMapProps): ReactNod
             )}
           </>
         }
-        cards={
-          <>
-            {hasLocationProblem && (
-              <View style={styles.bannerBackground}>
-                <LocationBanner />
-              </View>
-            )}
-            {filter.tasks.length === 0 && (
-              <MapNotice
-                icon="map-outline"
-                title="No places to visit"
-                message="New tasks will appear here as pins."
-              />
-            )}
-          </>
-        }
+        cards={<TaskMapCard tasks={filter.tasks} position={position} onOpenTask={onOpenTask} />}
       >
         {position && <OwnPositionMarker point={position} />}
         {camera && (
@@ -170,7 +113,3 @@ export function TaskMap({ tasks, position, onOpenTask }: TaskMapProps): ReactNod
     </>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  bannerBackground: { borderRadius: radii.input, backgroundColor: colors.surface },
-}));
