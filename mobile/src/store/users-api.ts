@@ -1,4 +1,10 @@
-import type { TeamMember, UserListResponse } from '@waypost/domain/user';
+import type {
+  InviteUserRequest,
+  TeamMember,
+  UpdateUserRequest,
+  UserListResponse,
+  UserResponse,
+} from '@waypost/domain/user';
 import { serverApi } from './server-api';
 
 export const usersApi = serverApi.injectEndpoints({
@@ -8,7 +14,25 @@ export const usersApi = serverApi.injectEndpoints({
       transformResponse: (response: UserListResponse) => response.users,
       providesTags: ['Users'],
     }),
+    inviteUser: build.mutation<UserResponse, Omit<InviteUserRequest, 'active'>>({
+      query: (data) => ({ method: 'POST', url: '/users', data }),
+      invalidatesTags: ['Users'],
+    }),
+    resendInvitation: build.mutation<void, string>({
+      query: (userId) => ({ method: 'POST', url: `/users/${userId}/invitation` }),
+      // A refusal means that the user has signed in meanwhile, which the list should then show.
+      invalidatesTags: ['Users'],
+    }),
+    updateUser: build.mutation<UserResponse, UpdateUserRequest & { id: string }>({
+      query: ({ id, ...data }) => ({ method: 'PATCH', url: `/users/${id}`, data }),
+      invalidatesTags: ['Users'],
+    }),
   }),
 });
 
-export const { useListUsersQuery } = usersApi;
+export const {
+  useListUsersQuery,
+  useInviteUserMutation,
+  useResendInvitationMutation,
+  useUpdateUserMutation,
+} = usersApi;
