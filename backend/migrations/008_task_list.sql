@@ -36,7 +36,7 @@ CREATE INDEX tasks_assignee_sort_idx
 
 -- Filters that match few tasks.
 CREATE INDEX tasks_awaiting_arrival_idx
-  ON tasks (company_id, window_start, number) WHERE status IN ('assigned', 'accepted');
+  ON tasks (company_id, unfinished_sort_key, window_start, number) WHERE status IN ('assigned', 'accepted');
 CREATE INDEX tasks_pending_check_in_idx ON tasks (company_id) WHERE check_in_state = 'pending';
 CREATE INDEX tasks_failed_visit_idx ON tasks (company_id, status) WHERE failed_visit_at IS NOT NULL;
 CREATE INDEX tasks_conflicting_work_idx ON tasks (company_id, status) WHERE has_conflicting_work;
