@@ -9,6 +9,11 @@ async function fetchOwnTaskIds(employee) {
   return tasks.map((task) => task.id);
 }
 
+async function fetchEtag(employee) {
+  const { headers } = await employee.api.get('/me/tasks');
+  return headers.get('ETag');
+}
+
 /** Creates a task for `employee` and reassigns it to `otherEmployee`. */
 async function createReassignedTask(team) {
   const task = await createTestTask(team, { clientPhone: '+1 202 555 0143', comments: 'Door code 4711' });
@@ -35,6 +40,18 @@ describe('GET /me/tasks', () => {
     await createTestTask(team, { assigneeId: team.otherEmployee.id });
     await createTestTask(team, { status: 'draft' });
     expect(await fetchOwnTaskIds(team.employee)).toEqual([task.id]);
+  });
+
+  test('keeps its ETag while nothing changes', async ({ team }) => {
+    await createTestTask(team);
+    expect(await fetchEtag(team.employee)).toBe(await fetchEtag(team.employee));
+  });
+
+  test('changes its ETag after a comment, which does not raise the version', async ({ team }) => {
+    const task = await createTestTask(team);
+    const previousEtag = await fetchEtag(team.employee);
+    await postComment(team.dispatcher, task, { text: 'Bring a ladder' });
+    expect(await fetchEtag(team.employee)).not.toBe(previousEtag);
   });
 
   test('keeps an unfinished task of an earlier day', async ({ server, team }) => {

@@ -1,4 +1,5 @@
 import { idParamsSchema } from '@waypost/domain/primitives';
+import { calculateTaskListEtag } from '@waypost/domain/task-etag';
 import {
   commentRequestSchema,
   createTaskRequestSchema,
@@ -24,7 +25,11 @@ export const taskRoutes: Route[] = [
     summary: "Read the employee's current tasks with all that they need offline",
     access: 'employee',
     response: employeeTasksResponseSchema,
-    handle: getEmployeeTasks,
+    async handle(context, { response }) {
+      const employeeTasks = await getEmployeeTasks(context);
+      response.setHeader('ETag', calculateTaskListEtag(employeeTasks));
+      return employeeTasks;
+    },
   }),
   defineRoute({
     method: 'post',
