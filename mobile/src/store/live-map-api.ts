@@ -34,12 +34,18 @@ function refreshMapTasks(date: string, taskIds: string[]): AppThunk {
 
     // A response that is on its way may predate the change, and would overwrite it.
     await dispatch(util.getRunningQueryThunk('listMapTasks', date));
-    if (taskIds.length > MAX_MAP_TASK_IDS_PER_REQUEST) return refetchAll();
+    if (taskIds.length > MAX_MAP_TASK_IDS_PER_REQUEST) {
+      refetchAll();
+      return;
+    }
 
     const request = { url: '/map-tasks', params: { date, taskIds: taskIds.join() } };
     const response = await api.fetchJson<MapTasksResponse>(request).catch(() => null);
     const { data: tasks } = endpoints.listMapTasks.select(date)(getState());
-    if (!response || !tasks) return refetchAll();
+    if (!response || !tasks) {
+      refetchAll();
+      return;
+    }
     dispatch(
       util.updateQueryData('listMapTasks', date, () => mergeChangedTasks(tasks, taskIds, response.tasks)),
     );

@@ -17,6 +17,8 @@ export interface MapFocus {
   maxZoom?: number;
   /** The space kept free around `points`. */
   margin?: number;
+  /** Replaces `margin` on the left and right. */
+  sideMargin?: number;
 }
 
 interface FittedMapProps extends Pick<MapViewProps, 'label' | 'onCameraChange' | 'onPress' | 'children'> {
@@ -26,8 +28,8 @@ interface FittedMapProps extends Pick<MapViewProps, 'label' | 'onCameraChange' |
 }
 
 function fitFocus(focus: MapFocus, size: Size, padding: MapPadding): MapCamera {
-  const { points, maxZoom = DEFAULT_MAX_ZOOM, margin = DEFAULT_MARGIN } = focus;
-  const width = size.width - 2 * margin;
+  const { points, maxZoom = DEFAULT_MAX_ZOOM, margin = DEFAULT_MARGIN, sideMargin = margin } = focus;
+  const width = size.width - 2 * sideMargin;
   const height = size.height - padding.top - padding.bottom - 2 * margin;
   return fitCamera(points, { width, height }, maxZoom);
 }

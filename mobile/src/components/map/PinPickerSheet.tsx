@@ -59,9 +59,12 @@ function CoordinateFields({ point, onChange }: PointInputProps): ReactNode {
     parseNumberInput(text.replace(decimalSeparator, '.'), '.');
 
   function changeText(name: keyof Point, text: string): void {
-    const { lat, lng } = { ...texts, [name]: text };
-    setTexts({ lat, lng });
-    onChange(pointSchema.safeParse({ lat: parseCoordinate(lat), lng: parseCoordinate(lng) }).data ?? null);
+    const nextTexts = { ...texts, [name]: text };
+    setTexts(nextTexts);
+    onChange(
+      pointSchema.safeParse({ lat: parseCoordinate(nextTexts.lat), lng: parseCoordinate(nextTexts.lng) })
+        .data ?? null,
+    );
   }
 
   function isInvalid(name: keyof Point): boolean {

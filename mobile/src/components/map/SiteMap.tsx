@@ -15,6 +15,8 @@ import { useHasMap } from './use-map-components';
 /** Including the user's position from further away would shrink the site to nothing. */
 const MAX_OWN_POSITION_DISTANCE_M = 3000;
 const MAX_ZOOM = 18;
+/** Keeps markers clear of buttons in the corners. */
+const SIDE_MARGIN = 64;
 
 interface SiteMapProps {
   site: Point & Pick<Task, 'status' | 'checkInRadiusM'>;
@@ -34,7 +36,7 @@ function useSiteFocus(
   const margin = person ? spacing.xl : spacing.md;
   return useMemo(() => {
     const points = [...listCircleCorners({ lat, lng }, checkInRadiusM), { lat: personLat, lng: personLng }];
-    return { points, margin, maxZoom: MAX_ZOOM };
+    return { points, margin, sideMargin: SIDE_MARGIN, maxZoom: MAX_ZOOM };
   }, [lat, lng, checkInRadiusM, personLat, personLng, margin]);
 }
 
