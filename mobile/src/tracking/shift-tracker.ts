@@ -105,7 +105,10 @@ export class ShiftTracker {
     const deadlineMs = deviceClock.getNow().getTime() + UPLOAD_WINDOW_MS;
     try {
       const storedSession = await loadStoredSession(this.services);
-      if (storedSession?.user.id !== userId) return await this.stopUpdates();
+      if (storedSession?.user.id !== userId) {
+        await this.stopUpdates();
+        return;
+      }
       const api = new ApiClient(this.services, { token: storedSession.token, clock });
       await uploader.uploadPending(api, () => deviceClock.getNow().getTime() < deadlineMs);
     } catch (error) {
