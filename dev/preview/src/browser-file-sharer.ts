@@ -1,3 +1,4 @@
+import { ConnectionError } from '@waypost/mobile/api/request-errors';
 import type { FileSharer, SharedFile } from '@waypost/mobile/services/file-sharer';
 
 async function createObjectUrl({ source, mime }: SharedFile): Promise<string> {
@@ -5,8 +6,8 @@ async function createObjectUrl({ source, mime }: SharedFile): Promise<string> {
   if (source.type === 'content')
     return URL.createObjectURL(new Blob([source.content.slice()], { type: mime }));
 
-  const response = await fetch(source.url, { headers: source.headers });
-  if (!response.ok) throw new Error(`Expected a 2xx status for the download, received ${response.status}`);
+  const response = await fetch(source.url, { headers: source.headers }).catch(() => null);
+  if (!response?.ok) throw new ConnectionError('Download failed');
   return URL.createObjectURL(await response.blob());
 }
 

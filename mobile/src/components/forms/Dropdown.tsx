@@ -68,7 +68,7 @@ export function Dropdown({ options, value, isClearable, onChange, ...fieldProps 
         modalProps={{ 'aria-label': fieldProps.label }}
         open={isOpen}
         setOpen={setIsOpen}
-        onOpen={Keyboard.dismiss}
+        onOpen={() => Keyboard.dismiss()}
         items={items}
         value={value || null}
         setValue={(getNextValue: (currentValue: string) => string) => onChange(getNextValue(value))}

@@ -6,7 +6,7 @@ import { useAsyncAction } from '../../hooks/use-async-action';
 import { selectHasReplacedForm } from '../../store/form-selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { sendFormDrafts } from '../../store/send-form-drafts';
-import { Banner, Button, Row, ScrollContent, spacing, Text } from '../ui';
+import { Banner, Button, Row, ScrollContent, Text } from '../ui';
 import { FormFields } from './FormFields';
 import { useDraftForm } from './use-draft-form';
 import { useScrollToField } from './use-scroll-to-field';

@@ -33,7 +33,7 @@ export function Photo({ mediaId, variant, failureMessage, ...imageProps }: Photo
         )
       ) : (
         <Image
-          alt="Photo"
+          accessibilityLabel="Photo"
           source={source}
           recyclingKey={mediaId}
           draggable={false}

@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
+import { ConnectionError } from '../../api/request-errors';
 import { nativeFileSharer } from './native-file-sharer';
 
 // jest-expo backs expo-file-system with an in-memory file system.
@@ -50,10 +51,10 @@ test('downloads with the headers of the source', async () => {
   });
 });
 
-test('opens no share sheet when the download fails', async () => {
+test('reports a failed download as a connection error, and opens no share sheet', async () => {
   jest.spyOn(File, 'downloadFileAsync').mockRejectedValueOnce(new Error('Status 404'));
   await expect(nativeFileSharer.shareFile({ ...REPORT, source: DOWNLOAD_SOURCE })).rejects.toThrow(
-    'Status 404',
+    ConnectionError,
   );
   expect(sharedFiles).toEqual([]);
 });

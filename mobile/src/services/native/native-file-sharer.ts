@@ -1,14 +1,21 @@
 import { sanitizeFileName } from '@waypost/domain/media';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
-import type { FileSharer, SharedFileSource } from '../file-sharer';
+import { ConnectionError } from '../../api/request-errors';
+import type { DownloadSource, FileSharer, SharedFileSource } from '../file-sharer';
 
 export function getSharingDirectory(): Directory {
   return new Directory(Paths.cache, 'shared');
 }
 
+async function downloadFile({ url, headers }: DownloadSource, file: File): Promise<void> {
+  await File.downloadFileAsync(url, file, { headers }).catch((cause: unknown) => {
+    throw new ConnectionError('Download failed', { cause });
+  });
+}
+
 async function writeSource(source: SharedFileSource, file: File): Promise<void> {
-  if (source.type === 'download') await File.downloadFileAsync(source.url, file, { headers: source.headers });
+  if (source.type === 'download') await downloadFile(source, file);
   else if (source.type === 'local') await new File(source.uri).copy(file);
   else await file.write(source.content);
 }
