@@ -8,6 +8,8 @@ import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 /** A WebSocket whose server side is the test. */
 class ScriptedSocket {
+  OPEN = 1;
+  readyState = 0;
   sentFrames = [];
   isClosed = false;
   createdAtMs = Date.now();
@@ -25,6 +27,7 @@ class ScriptedSocket {
   }
 
   completeAuthentication() {
+    this.readyState = this.OPEN;
     this.onopen();
     this.emitFrame({ type: 'authenticated' });
   }

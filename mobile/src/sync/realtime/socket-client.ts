@@ -38,6 +38,11 @@ function parseFrame(data: unknown): ServerFrame | undefined {
   }
 }
 
+/** `send` throws unless the socket is open. */
+function writeFrame(socket: WebSocket | null, frame: ClientFrame): void {
+  if (socket && socket.readyState === socket.OPEN) socket.send(JSON.stringify(frame));
+}
+
 /** Keeps one authenticated socket open between `start` and `pause`, and reopens it when it fails. */
 export class SocketClient {
   readonly isConnected = new ObservableValue(false);
@@ -87,7 +92,7 @@ export class SocketClient {
 
   /** Does nothing while disconnected. */
   sendFrame(frame: ClientFrame): void {
-    if (this.isConnected.getValue()) this.socket?.send(JSON.stringify(frame));
+    if (this.isConnected.getValue()) writeFrame(this.socket, frame);
   }
 
   /**
@@ -127,11 +132,8 @@ export class SocketClient {
     this.socket = socket;
     this.scheduleStep(() => this.closeSocket(), RESPONSE_TIMEOUT_MS);
 
-    const authFrame: ClientFrame = { type: 'auth', token: this.options.token };
+    socket.onopen = () => writeFrame(socket, { type: 'auth', token: this.options.token });
     // A discarded socket can still emit events.
-    socket.onopen = () => {
-      if (socket === this.socket) socket.send(JSON.stringify(authFrame));
-    };
     socket.onmessage = ({ data }) => {
       const frame = parseFrame(data);
       if (frame && socket === this.socket) this.handleFrame(frame);

@@ -1,0 +1,88 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FakeNotificationService } from '@waypost/preview/fake-notification-service';
+import { SETTINGS_URL } from '@waypost/preview/fake-device-services';
+import { createTestTeam, enterText, pressButton, renderApp, SERVER_URL } from '../support/jest/render-app';
+import { sendTestMessages } from '../support/test-socket';
+import { createTestTask } from '../support/test-tasks';
+
+async function openChatTab() {
+  await fireEvent.press(await screen.findByRole('tab', { name: /^Chat/ }));
+}
+
+function launchAppByTap(user, pushData) {
+  const notifications = new FakeNotificationService();
+  notifications.tapNotification(pushData);
+  return renderApp(user, { notifications });
+}
+
+test('shows a message as pending until the phone is online', async () => {
+  const { employee } = await createTestTeam();
+  const { device } = await renderApp(employee, { deviceSettings: { isOffline: true } });
+  await openChatTab();
+  await enterText('Message', 'The gate is locked');
+  await pressButton('Send');
+  await screen.findByText('pending');
+  await act(() => device.updateSettings({ isOffline: false }));
+  expect(await screen.findByLabelText('Sent')).toBeOnTheScreen();
+});
+
+test('filters the chat list by name', async () => {
+  await renderApp((await createTestTeam()).dispatcher);
+  await openChatTab();
+  await enterText('Search chats', 'die');
+  expect(screen.getByText('Diego Ramos')).toBeOnTheScreen();
+  expect(screen.queryByText('Maya Okafor')).toBeNull();
+});
+
+test('links to Settings when notifications are denied', async () => {
+  const { device } = await renderApp((await createTestTeam()).employee);
+  await act(() => device.notifications.isPermissionDenied.setValue(true));
+  await openChatTab();
+  await pressButton(/^Notifications are off/);
+  expect(device.openedUrls).toEqual([SETTINGS_URL]);
+});
+
+test.each([
+  ['employee', 'dispatcher'],
+  ['dispatcher', 'employee'],
+])("opens the thread when a tap launches the %s's app", async (recipient, sender) => {
+  const team = await createTestTeam();
+  await sendTestMessages(SERVER_URL, team[sender], team.employee.id, ['Call me']);
+  await launchAppByTap(team[recipient], { type: 'thread', threadId: team.employee.id });
+  await screen.findByLabelText('Message');
+  expect(await screen.findByText('Call me')).toBeOnTheScreen();
+});
+
+test('opens the task when a tap launches the app', async () => {
+  const team = await createTestTeam();
+  const task = await createTestTask(team, { comments: 'Use the loading dock' });
+  await launchAppByTap(team.employee, { type: 'task', taskId: task.id });
+  expect(await screen.findByText('Use the loading dock')).toBeOnTheScreen();
+});
+
+describe('render error', () => {
+  const error = new Error('Simulated render failure');
+
+  async function renderFailingApp() {
+    const phone = await renderApp((await createTestTeam()).dispatcher);
+    jest.spyOn(console, 'error').mockImplementation();
+    jest.spyOn(phone.device.notifications.isPermissionDenied, 'getValue').mockImplementation(() => {
+      throw error;
+    });
+    await openChatTab();
+    await screen.findByText('Something went wrong');
+    return phone;
+  }
+
+  afterEach(() => console.error.mockRestore());
+
+  test('goes to the crash reporter', async () => {
+    expect((await renderFailingApp()).recordedErrors).toEqual([error]);
+  });
+
+  test('is followed by a working app after Reload', async () => {
+    await renderFailingApp();
+    await pressButton('Reload');
+    expect(await screen.findByRole('tab', { name: 'Board' })).toBeOnTheScreen();
+  });
+});
