@@ -34,7 +34,7 @@ export async function createServer(
     dayPlanner: new DayPlanner(),
   };
   const httpServer = http.createServer(createApp(context, leadingMiddleware));
-  await startJobWorkers(context, jobs);
+  const jobWorkers = await startJobWorkers(context, jobs);
   const socketServer = await startSocketServer(context, httpServer);
 
   return {
@@ -46,7 +46,7 @@ export async function createServer(
     async close() {
       await Promise.all([once(httpServer.close(), 'close'), socketServer.close()]);
       context.positionAnnouncer.stop();
-      await Promise.all([context.jobQueue.stop(), context.dayPlanner.close()]);
+      await Promise.all([jobWorkers.stop(), context.dayPlanner.close()]);
     },
   };
 }

@@ -1,11 +1,18 @@
+import { setTimeout } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 import type { ServerContext, ServerDependencies } from '../context';
 import { logError } from '../logger';
 import type { Job } from './job';
 
 const RETRY_OPTIONS = { retryLimit: 5, retryDelay: 5, retryBackoff: true, expireInMinutes: 10 };
-const WORK_OPTIONS = { batchSize: 25, pollingIntervalSeconds: 0.5 };
-const SCHEDULED_WORK_OPTIONS = { batchSize: 1, pollingIntervalSeconds: 30 };
+const BATCH_SIZE = 25;
+const POLL_INTERVAL_MS = 500;
+const SCHEDULED_POLL_INTERVAL_MS = 30_000;
+
+export interface JobWorkers {
+  /** Resolves when the jobs in progress have finished. */
+  stop(): Promise<void>;
+}
 
 export function createJobQueue({ pool, logger }: ServerDependencies): PgBoss {
   const jobQueue = new PgBoss({
@@ -16,25 +23,60 @@ export function createJobQueue({ pool, logger }: ServerDependencies): PgBoss {
   return jobQueue;
 }
 
-async function startWorker(context: ServerContext, job: Job): Promise<void> {
+/** Resolves with the number of jobs that it ran. Each one completes or fails on its own. */
+async function runNextBatch(context: ServerContext, job: Job): Promise<number> {
   const { jobQueue, logger } = context;
-  await jobQueue.createQueue(job.name, { name: job.name, ...RETRY_OPTIONS });
-  if (job.schedule) await jobQueue.schedule(job.name, job.schedule);
+  const batch = await jobQueue.fetch<object>(job.name, { batchSize: job.schedule ? 1 : BATCH_SIZE });
+  const completedIds: string[] = [];
+  const failedIds: string[] = [];
 
-  // Each job fails on its own, so that one failure does not repeat the rest of its batch.
-  const runQueuedJob = async ({ id, data }: PgBoss.Job): Promise<void> => {
-    try {
-      await job.run(context, data);
-    } catch (error) {
-      logError(logger, `Job ${job.name} failed`, error);
-      await jobQueue.fail(job.name, id);
-    }
-  };
-  const workOptions = job.schedule ? SCHEDULED_WORK_OPTIONS : WORK_OPTIONS;
-  await jobQueue.work<object>(job.name, workOptions, (batch) => Promise.all(batch.map(runQueuedJob)));
+  await Promise.all(
+    batch.map(async ({ id, data }) => {
+      try {
+        await job.run(context, data);
+        completedIds.push(id);
+      } catch (error) {
+        logError(logger, `Job ${job.name} failed`, error);
+        failedIds.push(id);
+      }
+    }),
+  );
+
+  if (completedIds.length > 0) await jobQueue.complete(job.name, completedIds);
+  if (failedIds.length > 0) await jobQueue.fail(job.name, failedIds);
+  return batch.length;
 }
 
-export async function startJobWorkers(context: ServerContext, jobs: Job[]): Promise<void> {
-  await context.jobQueue.start();
-  for (const job of jobs) await startWorker(context, job);
+// pg-boss 10's own work() does not await complete(), so a lost connection there would end the process.
+async function runWorker(context: ServerContext, job: Job, signal: AbortSignal): Promise<void> {
+  const pollIntervalMs = job.schedule ? SCHEDULED_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
+  while (!signal.aborted) {
+    const jobCount = await runNextBatch(context, job).catch((error: unknown) => {
+      logError(context.logger, `Polling for job ${job.name} failed`, error);
+      return 0;
+    });
+    // The timer rejects only when `signal` aborts, which also ends the loop.
+    if (jobCount < BATCH_SIZE) await setTimeout(pollIntervalMs, null, { signal }).catch(() => null);
+  }
+}
+
+export async function startJobWorkers(context: ServerContext, jobs: Job[]): Promise<JobWorkers> {
+  const { jobQueue } = context;
+  await jobQueue.start();
+  for (const { name, schedule } of jobs) {
+    await jobQueue.createQueue(name, { name, ...RETRY_OPTIONS });
+    if (schedule) await jobQueue.schedule(name, schedule);
+  }
+
+  const workers = jobs.map((job) => {
+    const abortController = new AbortController();
+    return { abortController, completion: runWorker(context, job, abortController.signal) };
+  });
+  return {
+    async stop() {
+      workers.forEach(({ abortController }) => abortController.abort());
+      await Promise.all(workers.map(({ completion }) => completion));
+      await jobQueue.stop();
+    },
+  };
 }
