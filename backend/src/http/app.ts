@@ -3,10 +3,26 @@ import { MAX_JSON_BODY_BYTES } from '@waypost/domain/limits';
 import { SERVER_TIME_HEADER } from '@waypost/domain/time';
 import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
-import helmet from 'helmet';
+import helmet, { type HelmetOptions } from 'helmet';
 import type { ServerContext } from '../context';
 import { createErrorHandler } from '../middleware/error-handler';
 import { routes } from '../routes';
+
+/** Omits the headers that apply only to HTML pages: they would add 0.5 MB to a phone's 8-hour shift. */
+const API_SECURITY_HEADERS: HelmetOptions = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
 
 export function createApp(context: ServerContext, leadingMiddleware: RequestHandler[]): Express {
   const app = express();
@@ -18,7 +34,7 @@ export function createApp(context: ServerContext, leadingMiddleware: RequestHand
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
-  app.use(helmet());
+  app.use(helmet(API_SECURITY_HEADERS));
   app.use(compression());
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
 

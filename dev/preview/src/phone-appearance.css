@@ -7,3 +7,8 @@
 div:has(+ input[role='switch']) {
   background-color: #ffffff !important;
 }
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

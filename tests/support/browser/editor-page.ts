@@ -23,7 +23,7 @@ export async function openTaskAction(page, title: string, actionName: string | R
 }
 
 export async function openBoardTool(page, name: string) {
-  await getButton(page, 'Board tools').click();
+  await getButton(page, 'More').click();
   await getButton(page, new RegExp(`^${name}`)).click();
 }
 

@@ -13,6 +13,7 @@ import {
 import { seedAddresses } from './seed-addresses';
 import { seedChats } from './seed-chats';
 import { seedTemplates } from './seed-forms';
+import { seedSites } from './seed-sites';
 import { seedTasks } from './seed-tasks';
 import { seedOpenShifts, seedPastShifts } from './seed-tracking';
 import { listPastScenarios, listTodayScenarios, listTomorrowScenarios } from './task-scenarios';
@@ -41,6 +42,7 @@ async function seedHistory(context: ServerContext, team: DemoTeam): Promise<void
     listPastScenarios(context.clock.getNow(), team.company.timezone),
   );
   await seedPastShifts(context, team, tasks);
+  await seedSites(context, team, tasks);
 }
 
 async function seedToday(context: ServerContext, team: DemoTeam): Promise<void> {
