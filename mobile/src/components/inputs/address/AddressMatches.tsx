@@ -1,9 +1,8 @@
 import type { GeocodeResult, MatchLevel } from '@waypost/domain/geocoding';
 import type { Site } from '@waypost/domain/site';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { describeError } from '../../../api/describe-error';
-import { Banner, IconTile, ListRow, Text, type IconName } from '../../ui';
+import { Banner, Column, IconTile, ListRow, Text, type IconName } from '../../ui';
 import type { AddressSearch } from './use-address-search';
 
 const ICON_SIZE = 38;
@@ -35,7 +34,7 @@ export function AddressMatches({
   const { sites, results, isSearching, error, retrySearch } = search;
   const hasNoMatches = sites.length + results.length === 0 && !isSearching && error === undefined;
   return (
-    <View>
+    <Column gap={hasNoMatches ? 'sm' : 'none'}>
       {error !== undefined && (
         <Banner severity="warning" message={describeError(error)} actionLabel="Retry" onPress={retrySearch} />
       )}
@@ -85,6 +84,6 @@ export function AddressMatches({
           onPress={onSetPin}
         />
       )}
-    </View>
+    </Column>
   );
 }

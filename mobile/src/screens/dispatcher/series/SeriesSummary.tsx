@@ -33,7 +33,7 @@ export function SeriesSummary({ series, assigneeName, warnings, now }: SeriesSum
       <Column gap="xs">
         <IconLine
           icon="time-outline"
-          text={nextDate ? `${formatter.formatRelativeDate(nextDate, now)}, ${times}` : 'Ended'}
+          text={nextDate ? `Next: ${formatter.formatRelativeDate(nextDate, now)}, ${times}` : 'Ended'}
         />
         <IconLine
           icon="location-outline"

@@ -5,10 +5,11 @@ import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { AddressField } from '../../../components/inputs/address/AddressField';
 import type { PinnedAddress } from '../../../components/inputs/address/AddressSheet';
-import { findRadiusError, getDrawnRadiusM, RadiusField } from '../../../components/inputs/RadiusField';
+import { RadiusField } from '../../../components/inputs/RadiusField';
 import { Button, ControlledTextField, ErrorText, Sheet, useOverlay } from '../../../components/ui';
 import { pickChangedValues } from '../../../forms/changed-values';
 import { createResolver } from '../../../forms/create-resolver';
+import { findRadiusError, getDrawnRadiusM } from '../../../forms/radius-input';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useClientId } from '../../../hooks/use-client-id';
 import { useSaveSiteMutation } from '../../../store/sites-api';
@@ -94,9 +95,7 @@ export function SiteSheet({ site, initialInputs, onSaved, onClose }: SiteSheetPr
   return (
     <Sheet
       title={site ? 'Edit site' : 'New site'}
-      subtitle={
-        site ? 'Existing tasks and recurring visits keep their details' : 'Fills in a new task with one tap'
-      }
+      subtitle={site ? 'Existing tasks and schedules don’t change' : 'Fills in a new task with one tap'}
       hasUnsavedInput={formState.isDirty}
       footer={
         <>

@@ -89,9 +89,7 @@ export function SitesScreen(): ReactNode {
       <StackHeader
         title="Saved sites"
         subtitle={
-          visibleData?.matchCount
-            ? formatCount(visibleData.matchCount, 'site')
-            : 'Clients, pins and access notes'
+          visibleData?.matchCount ? formatCount(visibleData.matchCount, 'site') : 'Your regular clients'
         }
         actions={
           !hasNoSites && <IconButton variant="header" icon="add" label="New site" onPress={openSheet} />

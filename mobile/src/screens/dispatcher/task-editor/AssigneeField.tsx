@@ -44,7 +44,10 @@ function SuggestNearestButton({ site, onChange }: Pick<AssigneeFieldProps, 'site
   const [fetchSuggestions] = useLazyListAssigneeSuggestionsQuery();
 
   async function selectNearest(): Promise<void> {
-    if (!site) return showToast('Choose the address first', 'info');
+    if (!site) {
+      showToast('Choose the address first', 'info');
+      return;
+    }
     const [nearest] = (await fetchSuggestions(site).unwrap()).suggestions;
     if (nearest) onChange(nearest.userId);
     else

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { AddressField } from '../../../components/inputs/address/AddressField';
 import type { PinnedAddress } from '../../../components/inputs/address/AddressSheet';
-import { getDrawnRadiusM } from '../../../components/inputs/RadiusField';
+import { getDrawnRadiusM } from '../../../forms/radius-input';
 import { useGetSiteQuery } from '../../../store/sites-api';
 import { applySite, removeSite } from './site-inputs';
 import type { TaskInputs } from './task-inputs';

@@ -9,12 +9,14 @@ import {
 import { SERIES_HORIZON_DAYS } from '@waypost/domain/series';
 import { addDays } from '@waypost/domain/time';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { DateTimeField } from '../../../components/inputs/DateTimeField';
 import { Stepper } from '../../../components/inputs/Stepper';
 import {
+  addOpacity,
   Banner,
   Button,
+  createThemedStyles,
   Divider,
   FilterChip,
   Row,
@@ -48,6 +50,7 @@ interface InputProps<Value> {
 }
 
 function WeekdayChips({ value, onChange }: InputProps<number[]>): ReactNode {
+  const styles = useStyles();
   const formatter = useFormatter();
 
   function toggleWeekday(toggledWeekday: number): void {
@@ -65,7 +68,7 @@ function WeekdayChips({ value, onChange }: InputProps<number[]>): ReactNode {
           label={formatWeekday(weekday, formatter)}
           isSelected={value.includes(weekday)}
           onPress={() => toggleWeekday(weekday)}
-          style={styles.weekday}
+          style={[styles.weekday, value.includes(weekday) && styles.selectedWeekday]}
         />
       ))}
     </Row>
@@ -110,7 +113,7 @@ function SchedulePreview({ repeat, startDate }: { repeat: Repeat; startDate: str
     <Banner
       severity="info"
       icon="calendar"
-      title={`Starts with: ${dates.map((date) => formatter.formatRelativeDate(date, now, 'short')).join(' · ')}`}
+      title={`First visits: ${dates.map((date) => formatter.formatRelativeDate(date, now, 'short')).join(' · ')}`}
       message={`Each visit appears on the Board ${SERIES_HORIZON_DAYS} days ahead.`}
     />
   );
@@ -175,6 +178,7 @@ export function RepeatSheet({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   weekday: { flexGrow: 1, minWidth: sizes.touchTarget, paddingHorizontal: 0 },
-});
+  selectedWeekday: { backgroundColor: addOpacity(colors.accent) },
+}));

@@ -69,7 +69,10 @@ export function SaveFooter({ form, baseInputs, target }: SaveFooterProps): React
 
   async function saveValidInputs(inputs: TaskInputs, chosenScope: EditScope | undefined): Promise<void> {
     const scopes = isOpenVisit && !chosenScope ? listEditScopes(baseInputs, inputs, timezone) : [];
-    if (scopes.includes('following')) return setOfferedScopes(scopes);
+    if (scopes.includes('following')) {
+      setOfferedScopes(scopes);
+      return;
+    }
 
     const successMessage = await saveInputs(inputs, chosenScope ?? 'visit');
     if (successMessage === null) return;

@@ -8,6 +8,7 @@ export function pickTaskChanges(baseInputs: TaskInputs, inputs: TaskInputs): Par
   return pickChangedValues(convertToTaskFields(baseInputs), convertToTaskFields(inputs));
 }
 
+/** Sends a changed window or location whole, because a following visit may differ in its other parts. */
 export function pickSeriesChanges(
   baseInputs: TaskInputs,
   inputs: TaskInputs,
@@ -18,9 +19,12 @@ export function pickSeriesChanges(
   const startDate = getWindowDate(inputs, timezone);
   const hasNewDates = repeat?.recurrence !== undefined || startDate !== getWindowDate(baseInputs, timezone);
   const hasNewWindow = (windowStart ?? windowEnd) !== undefined;
+  const hasNewLocation = (fields.address ?? fields.lat ?? fields.lng) !== undefined;
+  const { address, lat, lng, siteId } = convertToTaskFields(inputs);
   return {
     ...fields,
     ...repeat,
+    ...(hasNewLocation && { address, lat, lng, siteId }),
     ...(hasNewDates && { startDate }),
     ...(hasNewWindow && getLocalWindow(inputs.window, timezone)),
   };

@@ -5,7 +5,7 @@ import { findNextOccurrence, type Schedule } from '@waypost/domain/recurrence';
 import { DEFAULT_TASK_FIELDS, pickTaskFields, taskFieldsSchema, type TaskFields } from '@waypost/domain/task';
 import { addMilliseconds, getLocalDate, HOUR_MS, MINUTE_MS } from '@waypost/domain/time';
 import type { PinnedAddress } from '../../../components/inputs/address/AddressSheet';
-import { findRadiusError } from '../../../components/inputs/RadiusField';
+import { findRadiusError } from '../../../forms/radius-input';
 import type { InputErrors } from '../../../forms/create-resolver';
 
 const DEFAULT_START_STEP_MS = 30 * MINUTE_MS;
