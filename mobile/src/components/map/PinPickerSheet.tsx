@@ -21,7 +21,8 @@ interface PointInputProps {
 }
 
 interface PinMapProps {
-  radiusM: number;
+  /** Omitted for a point without a check-in area. */
+  radiusM?: number;
   /** Where the map starts when there is no pin yet, such as the employees' positions. */
   nearbyPoints?: Point[];
 }
@@ -31,18 +32,19 @@ function PinMap({ point, radiusM, nearbyPoints = [], onChange }: PointInputProps
   const formatter = useFormatter();
   const [focus] = useState<MapFocus>(() =>
     point
-      ? { points: listCircleCorners(point, radiusM), maxZoom: 18 }
+      ? { points: listCircleCorners(point, radiusM ?? 0), maxZoom: 17 }
       : { points: nearbyPoints, maxZoom: 13 },
   );
   return (
     <>
       <MapCanvas label="Map for the pin" focus={focus} style={styles.map} onPress={onChange}>
-        {point && <RadiusCircle center={point} radiusM={radiusM} />}
+        {point && radiusM !== undefined && <RadiusCircle center={point} radiusM={radiusM} />}
         {point && <Pin isSelected label="Site" point={point} color={colors.accent} onDragEnd={onChange} />}
       </MapCanvas>
       <Text variant="secondary" align="center">
-        Tap the entrance to put the pin there. The circle is the check-in area,{' '}
-        {formatter.formatDistance(radiusM)} around it.
+        Tap the entrance to put the pin there.
+        {radiusM !== undefined &&
+          ` The circle is the check-in area, ${formatter.formatDistance(radiusM)} around it.`}
       </Text>
     </>
   );
