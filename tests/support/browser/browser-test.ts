@@ -33,7 +33,7 @@ export const test = baseTest.extend({
       const page = await context.newPage();
       // A development bundle would otherwise connect to Metro and reload when a file changes.
       await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
-      page.on('pageerror', (error) => consoleErrors.push(error.stack ?? error.message));
+      page.on('pageerror', (error) => consoleErrors.push(error.stack || `${error.name}: ${error.message}`));
       page.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_MESSAGE_PATTERN.test(message.text()))
           consoleErrors.push(message.text());
