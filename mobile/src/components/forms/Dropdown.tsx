@@ -63,6 +63,7 @@ export function Dropdown({ options, value, isClearable, onChange, ...fieldProps 
         key={scheme}
         // The default inline list would conflict with the form's ScrollView.
         listMode="MODAL"
+        dropDownDirection="BOTTOM"
         modalAnimationType="slide"
         modalTitle={fieldProps.label}
         modalProps={{ 'aria-label': fieldProps.label }}
