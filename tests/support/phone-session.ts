@@ -65,7 +65,8 @@ class PhoneSession {
 
   async signIn(user) {
     await this.manager.signIn({ token: user.token, ...(await requireSuccess(user.api.get('/me'))) });
-    await waitFor(() => expect(this.selectState(selectAreTasksLoaded)).toBe(true));
+    if (user.role === 'employee')
+      await waitFor(() => expect(this.selectState(selectAreTasksLoaded)).toBe(true));
   }
 
   setOffline(isOffline: boolean) {
@@ -112,6 +113,14 @@ class PhoneSession {
 
   waitUntilSent() {
     return waitFor(() => expect(this.mutations).toEqual([]));
+  }
+
+  /** Resolves when the socket is open and every request has been answered. */
+  waitUntilIdle() {
+    return waitFor(() => {
+      expect(this.session.socket.isConnected.getValue()).toBe(true);
+      expect(this.network.requests.filter(({ status }) => !status)).toEqual([]);
+    });
   }
 
   /** Skips every backoff until `assertion` passes. */

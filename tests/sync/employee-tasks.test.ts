@@ -7,11 +7,10 @@ import { FAULTS } from '../support/faulty-network';
 import { startPhoneSession, waitFor } from '../support/phone-session';
 import { createTestTask, patchTask } from '../support/test-tasks';
 
-/** A phone whose socket is open and whose start-up requests have ended. */
+/** A phone that has recorded no request since its start-up. */
 async function startIdleSession(server, team) {
   const phone = await startPhoneSession(server, team.employee);
-  await waitFor(() => expect(phone.session.socket.isConnected.getValue()).toBe(true));
-  await waitFor(() => expect(phone.network.requests.filter(({ status }) => !status)).toEqual([]));
+  await phone.waitUntilIdle();
   phone.network.requests.length = 0;
   return phone;
 }
@@ -23,6 +22,18 @@ test('does not download an unchanged list again', async ({ server, team }) => {
   await phone.refreshTasks();
 
   expect(phone.network.listRequests(/tasks/)).toEqual([{ route: 'GET /me/tasks', status: 304 }]);
+});
+
+test("does not download the list again after the employee's own changes", async ({ server, team }) => {
+  const task = await createTestTask(team);
+  const phone = await startIdleSession(server, team);
+  await phone.changeStatus(task, 'accepted');
+  await phone.checkIn(task);
+  await phone.waitUntilSent();
+
+  await phone.refreshTasks();
+
+  expect(phone.network.listRequests(/me\/tasks/)).toEqual([{ route: 'GET /me/tasks', status: 304 }]);
 });
 
 test('fetches only the task that a socket event names', async ({ server, team }) => {
@@ -62,7 +73,7 @@ test('keeps a newer task and its events when an older list arrives late', async 
   await phone.changeStatus(task, 'accepted');
   await phone.waitUntilSent();
 
-  phone.dispatch(taskListReceived({ response: olderResponse, etag: null }));
+  phone.dispatch(taskListReceived(olderResponse));
 
   expect(phone.selectState(selectTaskEntry, task.id)).toMatchObject({
     task: { status: 'accepted' },
@@ -75,9 +86,7 @@ test('keeps the identity of the tasks that a refetch does not change', async ({ 
   const phone = await startIdleSession(server, team);
   const displayedTask = phone.findTask(task);
 
-  phone.dispatch(
-    taskListReceived({ response: await requireSuccess(team.employee.api.get('/me/tasks')), etag: null }),
-  );
+  phone.dispatch(taskListReceived(await requireSuccess(team.employee.api.get('/me/tasks'))));
 
   expect(phone.findTask(task)).toBe(displayedTask);
 });

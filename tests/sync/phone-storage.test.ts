@@ -117,7 +117,7 @@ describe('writing', () => {
       windowStart: addMilliseconds(task.windowStart, -index * HOUR_MS),
     }));
     const records = { events: [], checkIns: [], formResponses: [], media: [], templates: [] };
-    phone.dispatch(taskListReceived({ response: { tasks, ...records }, etag: null }));
+    phone.dispatch(taskListReceived({ tasks, ...records }));
     await phone.session.flushStorage();
 
     await phone.restartApp();

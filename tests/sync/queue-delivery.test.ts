@@ -182,7 +182,7 @@ describe('retries', () => {
   async function startWithFailedComment(server, team, fault) {
     const task = await createTestTask(team);
     const phone = await startPhoneSession(server, team.employee);
-    await waitFor(() => expect(phone.session.socket.isConnected.getValue()).toBe(true));
+    await phone.waitUntilIdle();
     phone.network.injectFault(/./, fault);
     await phone.addComment(task, { text: 'Gate code is 4412' });
     await phone.runTimersUntil(() => expect(phone.mutations[0].problem).toEqual({ type: 'failed' }));

@@ -4,7 +4,7 @@ import type { CancelTimer } from '../services/timer';
 import type { SessionWorker, UserSession } from '../session/user-session';
 import { selectUser } from '../store/account-slice';
 import { taskListFetchEnded } from '../store/employee-tasks/employee-tasks-slice';
-import { fetchTask, fetchTaskList } from '../store/employee-tasks/fetch-tasks';
+import { fetchTaskIfChanged, fetchTaskList } from '../store/employee-tasks/fetch-tasks';
 import { refreshRequested, tasksChanged } from '../store/sync-actions';
 
 /** For more changed tasks than this, one request for the whole list is cheaper. */
@@ -26,7 +26,7 @@ export function startTasksWorker({ store, startListening, services, signal }: Us
     isListStale = false;
     if (selectUser(store.getState()).role !== 'employee') return;
     if (needsList) await store.dispatch(fetchTaskList());
-    else await Promise.all(taskIds.map((taskId) => store.dispatch(fetchTask(taskId))));
+    else await Promise.all(taskIds.map((taskId) => store.dispatch(fetchTaskIfChanged(taskId))));
   }
 
   function scheduleRefetch(): void {

@@ -50,7 +50,11 @@ export const taskRoutes: Route[] = [
     access: 'member',
     params: idParamsSchema,
     response: taskDetailSchema,
-    handle: (context, { params }) => getTaskDetail(context, params.id),
+    async handle(context, { params, response }) {
+      const detail = await getTaskDetail(context, params.id);
+      response.setHeader('ETag', calculateTaskListEtag({ ...detail, tasks: [detail.task] }));
+      return detail;
+    },
   }),
   defineRoute({
     method: 'patch',

@@ -12,8 +12,6 @@ import { mergeEntries, splitIntoEntries, type TaskEntry } from './task-entry';
 export interface TaskCache {
   entriesByTaskId: Record<string, TaskEntry>;
   templatesByVersionId: Record<string, FormTemplate>;
-  /** The ETag of the last GET /me/tasks. Null once the cache differs from that response. */
-  etag: string | null;
   isLoaded: boolean;
 }
 
@@ -24,13 +22,13 @@ interface EmployeeTasksState {
 }
 
 const initialState: EmployeeTasksState = {
-  cache: { entriesByTaskId: {}, templatesByVersionId: {}, etag: null, isLoaded: false },
+  cache: { entriesByTaskId: {}, templatesByVersionId: {}, isLoaded: false },
   fetchFailure: null,
 };
 
 /** Reads past Immer's draft, whose proxies are slow over thousands of tasks. */
 function getStoredCache(state: EmployeeTasksState): TaskCache {
-  return original(state.cache) as TaskCache;
+  return original(state.cache);
 }
 
 function indexTemplates(templates: FormTemplate[]): TaskCache['templatesByVersionId'] {
@@ -45,7 +43,6 @@ function mergeWithCache(cache: TaskCache, entry: TaskEntry): TaskEntry {
 
 function storeEntry(state: EmployeeTasksState, entry: TaskEntry): void {
   state.cache.entriesByTaskId[entry.task.id] = mergeWithCache(getStoredCache(state), entry);
-  state.cache.etag = null;
 }
 
 function storeResponse(
@@ -68,19 +65,15 @@ export const employeeTasksSlice = createSlice({
   name: 'employeeTasks',
   initialState,
   reducers: {
-    taskListReceived(
-      state,
-      { payload }: PayloadAction<{ response: EmployeeTasksResponse; etag: string | null }>,
-    ) {
+    taskListReceived(state, { payload: response }: PayloadAction<EmployeeTasksResponse>) {
       const cache = getStoredCache(state);
-      const entries = splitIntoEntries(payload.response).map((entry) => mergeWithCache(cache, entry));
+      const entries = splitIntoEntries(response).map((entry) => mergeWithCache(cache, entry));
       state.cache = {
         entriesByTaskId: Object.fromEntries(entries.map((entry) => [entry.task.id, entry])),
         templatesByVersionId: copyWithStructuralSharing(
           cache.templatesByVersionId,
-          indexTemplates(payload.response.templates),
+          indexTemplates(response.templates),
         ),
-        etag: payload.etag,
         isLoaded: true,
       };
     },
@@ -95,7 +88,6 @@ export const employeeTasksSlice = createSlice({
       const { [task.id]: storedEntry, ...otherEntries } = getStoredCache(state).entriesByTaskId;
       if (!storedEntry || storedEntry.task.version > task.version) return;
       state.cache.entriesByTaskId = otherEntries;
-      state.cache.etag = null;
     },
   },
   extraReducers: (builder) =>

@@ -34,8 +34,7 @@ function limitCacheSize(cache: TaskCache): TaskCache {
       .flatMap((versionId) => cache.templatesByVersionId[versionId] ?? []);
 
     for (const value of [entry, ...newTemplates]) storedBytes += measureStoredBytes(value);
-    // Without its ETag, the next start fetches the tasks that were left out.
-    if (storedBytes > MAX_STORED_CACHE_BYTES) return { ...limitedCache, etag: null };
+    if (storedBytes > MAX_STORED_CACHE_BYTES) break;
 
     limitedCache.entriesByTaskId[entry.task.id] = entry;
     for (const template of newTemplates) limitedCache.templatesByVersionId[template.versionId] = template;

@@ -1,5 +1,5 @@
 import type { ApiRequest } from '../../api/api-client';
-import { ConnectionError, getErrorCode, type FailureCode } from '../../api/request-errors';
+import { getErrorCode, type FailureCode } from '../../api/request-errors';
 import type { SessionScope } from '../../session/user-session';
 import { selectUser } from '../../store/account-slice';
 import { messagesReceived } from '../../store/chat/chat-slice';
@@ -40,10 +40,7 @@ async function requestWrite({ api, socket }: SessionScope, mutation: Mutation): 
     const { clientId, threadId, body, media } = mutation;
     return { message: await socket.sendMessage({ ...body, clientId, threadId, mediaId: media[0]?.id }) };
   }
-  const response = await api.fetchJson<MutationResponse | string>(buildTaskRequest(mutation));
-  // axios returns a truncated JSON body as text.
-  if (typeof response === 'string') throw new ConnectionError('Response body is not JSON');
-  return response;
+  return api.fetchJson<MutationResponse>(buildTaskRequest(mutation));
 }
 
 function recordConflict(mutation: VersionedMutation): AppThunk {
