@@ -9,6 +9,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectTaskMutations } from '../../store/queue/queue-selectors';
 import { DeliveryChip, getDeliveryAppearance } from '../queue/DeliveryChip';
 import { Card, Chip, Icon, Row, spacing, Text, Touchable, type ChipProps } from '../ui';
+import { splitAddress } from './split-address';
 import { PRIORITY_APPEARANCES, STATUS_APPEARANCES } from './task-appearance';
 import { PriorityLabel, StatusChip } from './TaskChips';
 
@@ -85,7 +86,7 @@ export function TaskCard({
           <Row flex gap="xs">
             <Icon name="location-outline" size={15} />
             <Text variant="secondary" numberOfLines={1}>
-              {task.address}
+              {splitAddress(task.address).street}
             </Text>
           </Row>
           {firstMutation ? (

@@ -16,6 +16,9 @@ export interface Note {
 
 export const EMPTY_NOTE: Note = { text: '', photos: [] };
 
+/** Lays the chips of a wrapping Row out in two equal columns. */
+export const HALF_WIDTH_CHIP_STYLE = { flexGrow: 1, flexBasis: '45%' } as const;
+
 export interface TaskSheetProps {
   /** The task as it was when the sheet opened, so that a live update neither closes the sheet nor goes unseen. */
   task: Task;
@@ -95,6 +98,7 @@ export function NoteSheet({
               key={suggestion}
               label={suggestion}
               isSelected={false}
+              style={HALF_WIDTH_CHIP_STYLE}
               onPress={() => setText(suggestion)}
             />
           ))}

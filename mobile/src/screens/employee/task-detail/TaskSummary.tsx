@@ -2,6 +2,7 @@ import type { Task } from '@waypost/domain/task';
 import { HOUR_MS } from '@waypost/domain/time';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { splitAddress } from '../../../components/tasks/split-address';
 import { PriorityLabel, StatusChip } from '../../../components/tasks/TaskChips';
 import {
   Column,
@@ -13,16 +14,16 @@ import {
   Text,
   type IconName,
 } from '../../../components/ui';
-import { formatDuration } from '../../../format/text';
+import { formatAge, formatDuration } from '../../../format/text';
 import { useExternalApps } from '../../../hooks/use-external-apps';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { useNow } from '../../../hooks/use-now';
 
 const MAX_COUNTDOWN_MS = 6 * HOUR_MS;
+const MAX_LARGE_TITLE_LENGTH = 40;
 
 function describeTiming({ status, windowStart, windowEnd, checkedInAt }: Task, now: Date): string | null {
-  if (status === 'in_progress' && checkedInAt)
-    return `on site ${formatDuration(now.getTime() - Date.parse(checkedInAt))}`;
+  if (status === 'in_progress' && checkedInAt) return `arrived ${formatAge(checkedInAt, now)}`;
   if (status !== 'assigned' && status !== 'accepted') return null;
 
   const untilStartMs = Date.parse(windowStart) - now.getTime();
@@ -56,7 +57,10 @@ export function TaskSummary({ task }: { task: Task }): ReactNode {
           #{task.number}
         </Text>
       </Row>
-      <Text role="heading" variant="screenTitle">
+      <Text
+        role="heading"
+        variant={task.title.length > MAX_LARGE_TITLE_LENGTH ? 'detailTitle' : 'screenTitle'}
+      >
         {task.title}
       </Text>
       <Fact icon="time-outline" text={schedule} />
@@ -72,12 +76,12 @@ export function TaskSummary({ task }: { task: Task }): ReactNode {
 export function TaskContacts({ task }: { task: Task }): ReactNode {
   const { callPhone, openDirections } = useExternalApps();
   const { clientName, clientPhone } = task;
-  const [street = '', ...otherAddressParts] = task.address.split(', ');
+  const { street, locality } = splitAddress(task.address);
   return (
     <ListCard>
       <ListRow
         title={street}
-        subtitle={otherAddressParts.join(', ')}
+        subtitle={locality}
         trailing={<IconButton icon="navigate" label="Navigate" onPress={() => openDirections(task)} />}
       />
       {clientName || clientPhone ? (

@@ -1,7 +1,11 @@
 import type { Point } from '@waypost/domain/geo';
 import { failedVisitReasonSchema, type FailedVisitReason } from '@waypost/domain/task-event';
 import { useState, type ReactNode } from 'react';
-import { NoteSheet, type TaskSheetProps } from '../../../components/tasks/actions/NoteSheet';
+import {
+  HALF_WIDTH_CHIP_STYLE,
+  NoteSheet,
+  type TaskSheetProps,
+} from '../../../components/tasks/actions/NoteSheet';
 import { FAILED_VISIT_LABELS } from '../../../components/tasks/task-appearance';
 import { Field, FilterChip, Row } from '../../../components/ui';
 import { enqueueComment } from '../../../store/queue/enqueue';
@@ -73,6 +77,7 @@ export function FailedVisitSheet({ task, position, onClose }: VisitSheetProps): 
           {failedVisitReasonSchema.options.map((reason) => (
             <FilterChip
               key={reason}
+              style={HALF_WIDTH_CHIP_STYLE}
               role="radio"
               aria-checked={reason === failedVisitReason}
               label={FAILED_VISIT_LABELS[reason]}
