@@ -119,3 +119,23 @@ test('search moves the map to an employee', async ({ team, openApp }) => {
   await expect(getMarker(page, 'Diego Ramos')).toBeInViewport();
   await expect(getMarker(page, 'Maya Okafor')).toBeHidden();
 });
+
+test('zooming out merges pins into a cluster', async ({ team, openApp }) => {
+  await createTestTask(team, { title: 'Fix boiler' });
+  await createTestTask(team, DISTANT_POINT);
+  const page = await openMapTab(openApp, team.dispatcher);
+  await getMarker(page, 'Fix boiler, Assigned').hover();
+  await page.mouse.wheel(0, 3000);
+  await expect(getMarker(page, '2 tasks')).toBeVisible();
+});
+
+test('a task change does not undo panning', async ({ team, openApp }) => {
+  const task = await createTestTask(team);
+  const page = await openMapTab(openApp, team.dispatcher);
+  const initialBox = await getMarker(page, 'Repair walk-in cooler, Assigned').boundingBox();
+  const map = page.getByRole('group', { name: 'Live Map' });
+  await map.dragTo(map, { sourcePosition: { x: 50, y: 250 }, targetPosition: { x: 150, y: 250 } });
+  await postStatus(team.employee, task, 'accepted');
+  const box = await getMarker(page, 'Repair walk-in cooler, Accepted').boundingBox();
+  expect(box.x - initialBox.x).toBeCloseTo(100, 0);
+});
