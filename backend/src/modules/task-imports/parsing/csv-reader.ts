@@ -1,0 +1,60 @@
+import { isAscii } from 'node:buffer';
+import { MAX_IMPORT_ROW_COUNT } from '@waypost/domain/limits';
+import type { ImportEncoding } from '@waypost/domain/task-import';
+import { detect } from 'chardet';
+import { CsvError, parse, type Options } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+import { createFileError, createRowLimitError, createUnreadableFileError } from '../file-errors';
+import { buildSheetRow, findHeader, HEADER_SEARCH_ROW_COUNT, type SheetRow } from './table';
+
+const DELIMITERS = ['\t', ';', ',', '|'];
+
+function parseRows(text: string, options: Options): SheetRow[] {
+  const rows: SheetRow[] = [];
+  parse(text, {
+    ...options,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    skip_empty_lines: true,
+    trim: true,
+    on_record(cells, { records, empty_lines }) {
+      const row = buildSheetRow(records + empty_lines, cells);
+      if (row) rows.push(row);
+      if (rows.length > MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) throw createRowLimitError();
+      return null;
+    },
+  });
+  return rows;
+}
+
+/**
+ * The delimiter is the one that separates the task headers. Frequency does not tell, since addresses and
+ * decimal numbers are full of commas. Excel's "sep=;" line is then skipped like any title row.
+ */
+function findDelimiter(text: string): string {
+  const samples = DELIMITERS.map((delimiter) => ({
+    delimiter,
+    rows: parseRows(text, { delimiter, to: HEADER_SEARCH_ROW_COUNT, skip_records_with_error: true }),
+  }));
+  return findHeader(samples).sheet.delimiter;
+}
+
+export function readCsv(
+  content: Buffer,
+  chosenEncoding?: ImportEncoding,
+): { rows: SheetRow[]; legacyEncoding: string | null } {
+  const encoding: string = chosenEncoding ?? detect(content) ?? 'utf-8';
+  if (!iconv.encodingExists(encoding)) throw createUnreadableFileError();
+  const text = iconv.decode(content, encoding);
+  if (text.includes('\0')) throw createUnreadableFileError();
+
+  const legacyEncoding = isAscii(content) || /^utf/i.test(encoding) ? null : encoding;
+  try {
+    return { rows: parseRows(text, { delimiter: findDelimiter(text) }), legacyEncoding };
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const rowNumber = Number(error.records) + Number(error.empty_lines) + 1;
+    throw createFileError(`Row ${rowNumber} has a missing or misplaced quotation mark (").`);
+  }
+}
