@@ -26,7 +26,7 @@ interface UnconfirmedPin {
 
 interface AddressSheetProps {
   value: PinnedAddress | null;
-  radiusM: number;
+  radiusM?: number;
   onChange: (value: PinnedAddress) => void;
   /** Offers the saved sites too. */
   onSelectSite?: (site: Site) => void;
