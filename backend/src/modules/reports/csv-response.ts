@@ -44,8 +44,6 @@ export function sendCsv<Row>(
   file: CsvFile<Row>,
 ): Promise<void> {
   response.attachment(`${file.name}-${query.startDate}-to-${query.endDate}.csv`);
-  return sendStream(
-    response,
-    Readable.from(generateRecords(file)).compose(stringify(buildExcelOptions(query))),
-  );
+  const records = Readable.from(generateRecords(file));
+  return sendStream(response, records.compose(stringify(buildExcelOptions(query))) as Readable);
 }

@@ -32,7 +32,9 @@ export type PhotoLoader = (mediaId: string) => Promise<Buffer>;
 
 /** Photos that do not fit in one row continue in rows without a label. */
 export function splitIntoRows(entry: ProofEntry): ProofEntry[] {
-  if (entry.type !== 'photos') return [entry];
+  // Inter has no glyph for the tabs and carriage returns of pasted text.
+  if (entry.type === 'text') return [{ ...entry, text: entry.text.replace(/[\t\r]/g, ' ') }];
+  if (entry.type === 'signature') return [entry];
   return splitIntoChunks(entry.mediaIds, PHOTOS_PER_ROW).map((mediaIds, index) => ({
     type: 'photos',
     label: index === 0 ? entry.label : '',

@@ -22,8 +22,9 @@ async function loadPhoto(context: UserContext, mediaId: string): Promise<Buffer>
     .toBuffer();
 }
 
-function* readPendingOutput(document: PdfDocument): Generator<Buffer | string> {
-  for (let chunk = document.read(); chunk; chunk = document.read()) yield chunk;
+function* readPendingOutput(document: PdfDocument): Generator<Buffer> {
+  const readChunk = (): Buffer | null => document.read() as Buffer | null;
+  for (let chunk = readChunk(); chunk; chunk = readChunk()) yield chunk;
 }
 
 /**
