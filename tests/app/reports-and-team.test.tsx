@@ -23,7 +23,7 @@ test('Team drops the admin flag when the role returns to employee', async () => 
   await enterText('Name', 'Priya Nair');
   await enterText('Work e-mail', `priya-${team.company.id}@example.com`);
   await fireEvent.press(screen.getByRole('radio', { name: 'Dispatcher' }));
-  await fireEvent(screen.getByRole('switch', { name: 'Admin' }), 'valueChange', true);
+  await fireEvent(screen.getByLabelText('Admin'), 'valueChange', true);
   await fireEvent.press(screen.getByRole('radio', { name: 'Employee' }));
   await pressButton('Send invitation');
   expect(await screen.findByRole('button', { name: 'Priya Nair, Employee, Invited' })).toBeOnTheScreen();
