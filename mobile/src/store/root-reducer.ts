@@ -8,6 +8,7 @@ import { chatStorageTransforms } from './chat/chat-storage';
 import { draftsSlice } from './drafts-slice';
 import { employeeTasksSlice } from './employee-tasks/employee-tasks-slice';
 import { employeeTasksStorageOptions } from './employee-tasks/task-storage';
+import { planPreferencesSlice } from './plan-preferences-slice';
 import { queueProgressSlice } from './queue/queue-progress-slice';
 import { queueSlice } from './queue/queue-slice';
 import { serverApi } from './server-api';
@@ -15,11 +16,15 @@ import { serverApi } from './server-api';
 /** The format of the persisted slices. A change to one raises it and adds a redux-persist migration. */
 const STORAGE_FORMAT_VERSION = 1;
 
-/** Copies of server data. One that cannot be read starts empty, and one that cannot be written stops nothing. */
+/**
+ * Copies of server data, and preferences. One that cannot be read starts empty, and one that cannot be
+ * written stops nothing.
+ */
 const cacheReducers = {
   account: accountSlice.reducer,
   employeeTasks: employeeTasksSlice.reducer,
   chat: chatSlice.reducer,
+  planPreferences: planPreferencesSlice.reducer,
 };
 
 /** The user's work that exists only on this phone. No session starts until all of it has been read. */
