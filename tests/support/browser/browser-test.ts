@@ -6,6 +6,9 @@ import { buildStorageState } from './preview-page';
 /** Chromium logs each refused request and dropped socket itself. Those are not errors of the app. */
 const NETWORK_MESSAGE_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 
+/** Playwright's WebSocket wrapper throws this for a frame that arrives after close(). A browser drops the frame. */
+const LATE_FRAME_MESSAGE = 'WebSocket is already in CLOSING or CLOSED state.';
+
 /**
  * `server` is a new backend, and `team` a company on it. Each `openApp(user, options)` is a separate phone.
  * A console error on any of them fails the test.
@@ -33,7 +36,10 @@ export const test = baseTest.extend({
       const page = await context.newPage();
       // A development bundle would otherwise connect to Metro and reload when a file changes.
       await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
-      page.on('pageerror', (error) => consoleErrors.push(error.stack || `${error.name}: ${error.message}`));
+      page.on('pageerror', (error) => {
+        if (error.message !== LATE_FRAME_MESSAGE)
+          consoleErrors.push(error.stack || `${error.name}: ${error.message}`);
+      });
       page.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_MESSAGE_PATTERN.test(message.text()))
           consoleErrors.push(message.text());
