@@ -62,7 +62,8 @@ export const importEncodingSchema = z.enum([
   'windows-1253',
   'windows-1254',
   'windows-1257',
-  'macintosh',
+  'windows-1255',
+  'windows-1256',
 ]);
 export type ImportEncoding = z.infer<typeof importEncodingSchema>;
 

@@ -32,6 +32,8 @@ describe('gives the same task and key as a clean file', () => {
     ['tabs and quoted cells', buildImportCsv([{}], { delimiter: '\t', quoted: true })],
     ['a sep= line', `sep=;\r\n${SEMICOLON_CSV}`],
     ['a byte order mark', `\ufeff${CLEAN_CSV}`],
+    ['Windows-1252', iconv.encode(CLEAN_CSV, 'windows-1252')],
+    ['UTF-16 without a byte order mark', iconv.encode(CLEAN_CSV, 'utf-16le')],
     ['UTF-16', iconv.encode(CLEAN_CSV, 'utf-16')],
     ['title rows', `Jobs, week 13, north\nDate;25.03.2031\n\n${SEMICOLON_CSV}`],
     ['empty rows', `${CLEAN_CSV.replace('\n', '\n\n,,,\n')},,,\n`],
@@ -86,14 +88,21 @@ describe('gives the same task and key as a clean file', () => {
   });
 });
 
-describe('Windows encodings', () => {
+describe('encodings', () => {
+  test('detects UTF-8 from one accent at the end of a long English file', async ({ team }) => {
+    const englishRow = { Client: '', Comments: 'Ask for the key at the front desk. '.repeat(100) };
+    const content = buildImportCsv([...Array(100).fill(englishRow), { Client: 'José' }]);
+    expect((await readTasks(team, content)).at(-1).clientName).toBe('José');
+  });
+
   test.for([
     ['windows-1252', 'Vérifier la chaudière – l’entrée de la cour'],
     ['windows-1251', 'Проверить котёл и заменить фильтр на кухне'],
     ['windows-1254', 'Kazan bakımı ve filtrelerin değişimi için arayın'],
   ])('detects %s', async ([encoding, title], { team }) => {
     const content = iconv.encode(buildImportCsv(Array(3).fill({ Title: title, Client: '' })), encoding);
-    expect((await readTasks(team, content))[0].title).toBe(title);
+    const { legacyEncoding, rows } = await fetchImportPreview(team.dispatcher, content);
+    expect([legacyEncoding, rows[0].task.title]).toEqual([encoding, title]);
   });
 
   test('reads the file in the encoding that the request names', async ({ team }) => {

@@ -3,7 +3,7 @@ import { listCountryNames } from './countries';
 import type { Locality } from './localities.queries';
 import type { StreetSegment } from './streets.queries';
 import { findNameMatches, type NameMatch } from './text/name-matching';
-import { hasDigit, type Token, tokenizeText } from './text/tokens';
+import { hasDigit, type Token, tokenizeName, tokenizeText } from './text/tokens';
 
 export interface AreaMatch {
   penalty: number;
@@ -23,6 +23,7 @@ const countryTokenCache = new Map<string, Token[][]>();
 
 /** A name can lose its end ("Frankfurt" for "Frankfurt am Main") but not its start ("York" for "New York"). */
 function removeName({ tokens, matches }: Remainder, nameTokens: Token[]): Remainder {
+  if (tokens.length === 0) return { tokens, matches };
   const match = findNameMatches(tokens, nameTokens).find(
     ({ omittedTokens }) => omittedTokens[0] !== nameTokens[0],
   );
@@ -35,7 +36,7 @@ function removeName({ tokens, matches }: Remainder, nameTokens: Token[]): Remain
 
 function removeNames(remainder: Remainder, names: string[]): Remainder {
   if (remainder.tokens.length === 0) return remainder;
-  return [...new Set(names)].filter(Boolean).map(tokenizeText).reduce(removeName, remainder);
+  return [...new Set(names)].filter(Boolean).map(tokenizeName).reduce(removeName, remainder);
 }
 
 function removeCountry(remainder: Remainder, countryCode: string): Remainder {

@@ -1,5 +1,6 @@
 import type { GeocodeResult } from '@waypost/domain/geocoding';
-import { findCompanyArea, type GeocodingScope } from './company-area';
+import pMap from 'p-map';
+import { type CompanyArea, findCompanyArea, type GeocodingScope } from './company-area';
 import { isHighConfidence, isSameSite } from './confidence';
 import { searchLocalities } from './locality-search';
 import { rankCandidates } from './ranking';
@@ -11,11 +12,16 @@ import { tokenizeText, tokenizeWithoutUnits } from './text/tokens';
 const MAX_RESULT_COUNT = 6;
 // Bounds the work per request. A longer text is a description, which only a saved address can match.
 const MAX_TOKEN_COUNT = 24;
+// Leaves half of the pool's 10 connections to other requests.
+const BATCH_CONCURRENCY = 5;
 
-async function searchPublicData(scope: GeocodingScope, query: string): Promise<GeocodeResult[]> {
+async function searchPublicData(
+  scope: GeocodingScope,
+  area: CompanyArea,
+  query: string,
+): Promise<GeocodeResult[]> {
   const tokens = tokenizeWithoutUnits(query);
   if (tokens.length === 0 || tokens.length > MAX_TOKEN_COUNT) return [];
-  const area = await findCompanyArea(scope);
   const streets = await searchStreets(scope.database, tokens, area.center);
   const hasReliableStreet = streets.some((candidate) => candidate.isReliable);
   const localities = hasReliableStreet ? [] : await searchLocalities(scope.database, tokens, area);
@@ -36,11 +42,30 @@ function removeDuplicates(results: GeocodeResult[]): GeocodeResult[] {
   );
 }
 
-/** Results for an address, a part of one, or coordinates, best first. Uses one connection at a time. */
-export async function geocodeAddress(scope: GeocodingScope, query: string): Promise<GeocodeResult[]> {
+async function searchAddress(
+  scope: GeocodingScope,
+  area: CompanyArea,
+  query: string,
+): Promise<GeocodeResult[]> {
   const coordinates = parseCoordinates(query);
   if (coordinates) return [coordinates];
   if (tokenizeText(query).length === 0) return [];
-  const results = await mergeSavedAddresses(scope, query, await searchPublicData(scope, query));
+  const results = await mergeSavedAddresses(scope, query, await searchPublicData(scope, area, query));
   return removeDuplicates(results).slice(0, MAX_RESULT_COUNT);
+}
+
+/** Results for an address, a part of one, or coordinates, best first. Uses one connection at a time. */
+export async function geocodeAddress(scope: GeocodingScope, query: string): Promise<GeocodeResult[]> {
+  return searchAddress(scope, await findCompanyArea(scope), query);
+}
+
+/** The best result of geocodeAddress for each of `queries`, in the same order. Uses several connections. */
+export async function geocodeAddresses(
+  scope: GeocodingScope,
+  queries: string[],
+): Promise<(GeocodeResult | null)[]> {
+  const area = await findCompanyArea(scope);
+  return pMap(queries, async (query) => (await searchAddress(scope, area, query))[0] ?? null, {
+    concurrency: BATCH_CONCURRENCY,
+  });
 }

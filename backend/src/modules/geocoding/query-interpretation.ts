@@ -4,7 +4,7 @@ import { PENALTIES } from './candidate';
 import type { StreetSegment } from './streets.queries';
 import { type HouseNumber, isNumberSuffix, isNumberToken, parseHouseNumber } from './text/house-numbers';
 import { findNameMatches, type NameMatch } from './text/name-matching';
-import { type Token, tokenizeText } from './text/tokens';
+import { type Token, tokenizeName } from './text/tokens';
 
 // One typo, or a few smaller differences.
 const MAX_RELIABLE_PENALTY = PENALTIES.typo + PENALTIES.numberInOtherPart;
@@ -76,7 +76,7 @@ export function interpretQuery(tokens: Token[], segments: StreetSegment[]): Inte
     first.penalty - second.penalty;
   return [...groupItems(segments, (segment) => segment.name)]
     .flatMap(([name, namedSegments]) => {
-      const nameMatches = findNameMatches(tokens, tokenizeText(name));
+      const nameMatches = findNameMatches(tokens, tokenizeName(name));
       return namedSegments.flatMap((segment) =>
         nameMatches
           .flatMap((nameMatch) => listInterpretations(tokens, nameMatch, segment))

@@ -1,13 +1,14 @@
 import { ApiError } from '@waypost/domain/errors';
 import type { ImportPreview } from '@waypost/domain/task-import';
-import { MINUTE_MS, SECOND_MS } from '@waypost/domain/time';
+import { MINUTE_MS } from '@waypost/domain/time';
 import { Piscina } from 'piscina';
 import { createContentSizeError } from './file-errors';
 import type { ParseInput, ParseResult } from './parsing/parse-file';
 
 const MAX_QUEUE_SIZE = 8;
 const RETRY_AFTER_SECONDS = 5;
-const PARSE_TIMEOUT_MS = 30 * SECOND_MS;
+/** Includes the wait for a thread, and its start. */
+const PARSE_TIMEOUT_MS = MINUTE_MS;
 
 // Threads start on first use, and do not keep the process alive while idle.
 const workerPool = new Piscina<ParseInput, ParseResult>({

@@ -1,4 +1,3 @@
-import type { GeocodeResult } from '@waypost/domain/geocoding';
 import {
   applyLocations,
   listAddressesToGeocode,
@@ -6,25 +5,11 @@ import {
   type ImportPreview,
   type ImportRow,
 } from '@waypost/domain/task-import';
-import pMap from 'p-map';
 import type { UserContext } from '../../context';
-import { geocodeAddress } from '../geocoding/geocoding.service';
+import { geocodeAddresses } from '../geocoding/geocoding.service';
 import { listTeamMembers } from '../users/users.queries';
 import { findImportedTaskNumbers } from './import-keys.queries';
 import { parseFileInWorker } from './parser-pool';
-
-/** Leaves most of the pool's 10 connections to other requests. */
-const GEOCODING_CONCURRENCY = 4;
-
-/** The best result for each of `addresses`, in the same order. */
-export function geocodeAddresses(
-  context: UserContext,
-  addresses: string[],
-): Promise<(GeocodeResult | null)[]> {
-  return pMap(addresses, async (address) => (await geocodeAddress(context, address))[0] ?? null, {
-    concurrency: GEOCODING_CONCURRENCY,
-  });
-}
 
 async function markImportedRows(context: UserContext, rows: ImportRow[]): Promise<ImportRow[]> {
   const taskNumbers = await findImportedTaskNumbers(

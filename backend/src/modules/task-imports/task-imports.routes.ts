@@ -9,15 +9,17 @@ import {
 } from '@waypost/domain/task-import';
 import { runInTransaction } from '../../database/transaction';
 import { defineRoute, type Route } from '../../http/route';
+import { geocodeAddresses } from '../geocoding/geocoding.service';
 import { commitBatch } from './commit.service';
 import { receiveImportFile } from './file-upload';
-import { geocodeAddresses, previewImport } from './preview.service';
+import { previewImport } from './preview.service';
 
 export const taskImportRoutes: Route[] = [
   defineRoute({
     method: 'post',
     path: '/task-imports/preview',
     summary: 'Read the tasks of a CSV or XLSX file without storing them',
+    rateLimit: 'import',
     access: 'dispatcher',
     query: importOptionsSchema,
     multipartField: MEDIA_FIELD_NAME,

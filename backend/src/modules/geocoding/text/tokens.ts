@@ -1,4 +1,5 @@
 import anyAscii from 'any-ascii';
+import QuickLRU from 'quick-lru';
 import {
   DIRECTIONS,
   JOINED_STREET_TYPES,
@@ -99,6 +100,17 @@ function splitIntoTokens(normalizedText: string): Token[] {
 
 export function tokenizeText(text: string): Token[] {
   return splitIntoTokens(normalizeText(text));
+}
+
+const nameTokenCache = new QuickLRU<string, Token[]>({ maxSize: 5000 });
+
+/** For the street and area names of address data, which recur across queries. Callers share the result. */
+export function tokenizeName(name: string): Token[] {
+  const cachedTokens = nameTokenCache.get(name);
+  if (cachedTokens) return cachedTokens;
+  const tokens = tokenizeText(name);
+  nameTokenCache.set(name, tokens);
+  return tokens;
 }
 
 /** Omits apartments, suites and floors, which share the position of their building. */

@@ -1,13 +1,18 @@
 import { isAscii } from 'node:buffer';
-import { MAX_IMPORT_ROW_COUNT } from '@waypost/domain/limits';
-import type { ImportEncoding } from '@waypost/domain/task-import';
-import { detect } from 'chardet';
+import { MAX_IMPORT_ROW_COUNT, MAX_IMPORT_SIZE_BYTES } from '@waypost/domain/limits';
+import { importEncodingSchema, type ImportEncoding } from '@waypost/domain/task-import';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import { createFileError, createRowLimitError, createUnreadableFileError } from '../file-errors';
 import { buildSheetRow, findHeader, HEADER_SEARCH_ROW_COUNT, type SheetRow } from './table';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
+const DETECTION_OPTIONS = {
+  // The first accented letter can be in the last row.
+  maxBytes: MAX_IMPORT_SIZE_BYTES,
+  includeEncodings: [...importEncodingSchema.options, 'utf-16', 'utf-16-le', 'utf-16-be'],
+};
 
 function parseRows(text: string, options: Options): SheetRow[] {
   const rows: SheetRow[] = [];
@@ -44,12 +49,11 @@ export function readCsv(
   content: Buffer,
   chosenEncoding?: ImportEncoding,
 ): { rows: SheetRow[]; legacyEncoding: string | null } {
-  const encoding: string = chosenEncoding ?? detect(content) ?? 'utf-8';
-  if (!iconv.encodingExists(encoding)) throw createUnreadableFileError();
+  const encoding = chosenEncoding ?? chardet.detect(content, DETECTION_OPTIONS).encoding;
+  if (encoding === null) throw createUnreadableFileError();
   const text = iconv.decode(content, encoding);
-  if (text.includes('\0')) throw createUnreadableFileError();
 
-  const legacyEncoding = isAscii(content) || /^utf/i.test(encoding) ? null : encoding;
+  const legacyEncoding = isAscii(content) || /^utf/i.test(encoding) ? null : encoding.toLowerCase();
   try {
     return { rows: parseRows(text, { delimiter: findDelimiter(text) }), legacyEncoding };
   } catch (error) {

@@ -1,8 +1,8 @@
 import anyAscii from 'any-ascii';
 
 const MAX_EXCERPT_LENGTH = 80;
-/** Control characters other than whitespace, zero-width spaces, direction marks and stray byte order marks. */
-const INVISIBLE_PATTERN = /[^\P{Cc}\s]|[\u200b\u200e\u200f\u202a-\u202e\ufeff]/gu;
+/** Non-whitespace control characters, unpaired surrogates, zero-width spaces and direction marks. */
+const INVISIBLE_PATTERN = /[^\P{Cc}\s]|[\p{Cs}\u200b\u200e\u200f\u202a-\u202e\ufeff]/gu;
 
 /** Removes what a spreadsheet does not show, so that cells which look equal are equal. */
 export function cleanCell(text: string): string {
