@@ -1,10 +1,11 @@
 import type { CheckIn } from '@waypost/domain/check-in';
 import type { AttemptedAction, TaskEvent } from '@waypost/domain/task-event';
+import { FAILED_VISIT_LABELS } from '@waypost/domain/task-labels';
 import type { TaskStatus } from '@waypost/domain/task-status';
 import type { Formatter } from '../../../format/formatter';
 import { formatCount } from '../../../format/text';
 import type { ChipProps } from '../../ui';
-import { FAILED_VISIT_LABELS, STATUS_APPEARANCES } from '../task-appearance';
+import { STATUS_APPEARANCES } from '../task-appearance';
 
 export const ATTEMPT_LABELS: Record<AttemptedAction, string> = {
   accept: 'Tried to accept',

@@ -1,12 +1,12 @@
 import type { Point } from '@waypost/domain/geo';
 import { failedVisitReasonSchema, type FailedVisitReason } from '@waypost/domain/task-event';
+import { FAILED_VISIT_LABELS } from '@waypost/domain/task-labels';
 import { useState, type ReactNode } from 'react';
 import {
   HALF_WIDTH_CHIP_STYLE,
   NoteSheet,
   type TaskSheetProps,
 } from '../../../components/tasks/actions/NoteSheet';
-import { FAILED_VISIT_LABELS } from '../../../components/tasks/task-appearance';
 import { Field, FilterChip, Row } from '../../../components/ui';
 import { enqueueComment } from '../../../store/queue/enqueue';
 import { useCheckIn } from './use-check-in';
