@@ -1,13 +1,16 @@
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
 import type { ServerContext, SessionContext } from '../context';
-import { authorizeRequest, type SessionAccess } from '../middleware/authorization';
+import { getSessionContext, type SessionAccess } from '../middleware/authorization';
+import type { RateLimitName } from '../middleware/rate-limits';
 import { parseInput } from '../validation';
 
 interface RouteDescription<Params, Query, Body, Result> {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   path: string;
   summary: string;
+  /** For a route that sends e-mail or does heavy work. */
+  rateLimit?: RateLimitName;
   params?: z.ZodType<Params>;
   query?: z.ZodType<Query>;
   body?: z.ZodType<Body>;
@@ -56,16 +59,14 @@ function parseRouteInput<Params, Query, Body>(
   };
 }
 
-/** Defines a route that checks the session, then `access`, then the input. */
+/** Defines a route whose requests pass the session check, `access`, the rate limits and then the schemas. */
 export function defineRoute<Params = undefined, Query = undefined, Body = undefined, Result = void>(
   definition: RouteDefinition<SessionContext, Params, Query, Body, Result> & { access: SessionAccess },
 ): Route {
   return {
     ...definition,
-    async handleRequest(context, request, response) {
-      const sessionContext = await authorizeRequest(context, request, definition.access);
-      return definition.handle(sessionContext, parseRouteInput(definition, request, response));
-    },
+    handleRequest: (_context, request, response) =>
+      definition.handle(getSessionContext(response), parseRouteInput(definition, request, response)),
   };
 }
 

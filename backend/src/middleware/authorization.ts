@@ -1,6 +1,6 @@
 import { ApiError } from '@waypost/domain/errors';
 import type { User } from '@waypost/domain/user';
-import type { Request } from 'express';
+import type { Request, RequestHandler, Response } from 'express';
 import type { ServerContext, SessionContext } from '../context';
 import { authenticateToken, loadSession } from '../modules/auth/session.service';
 
@@ -12,7 +12,7 @@ function hasAccess(user: User, access: SessionAccess): boolean {
   return access === 'member' || access === user.role;
 }
 
-export async function authorizeRequest(
+async function authorizeRequest(
   context: ServerContext,
   request: Request,
   access: SessionAccess,
@@ -26,4 +26,16 @@ export async function authorizeRequest(
     throw new ApiError('role_forbidden', `Route requires ${access} access`);
   }
   return sessionContext;
+}
+
+/** Checks the session, then `access`, and keeps the session for getSessionContext. */
+export function requireAccess(context: ServerContext, access: SessionAccess): RequestHandler {
+  return async (request, response, next) => {
+    response.locals.sessionContext = await authorizeRequest(context, request, access);
+    next();
+  };
+}
+
+export function getSessionContext(response: Response): SessionContext {
+  return response.locals.sessionContext as SessionContext;
 }

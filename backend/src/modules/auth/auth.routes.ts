@@ -1,6 +1,7 @@
 import {
   accountSchema,
   codeRequestSchema,
+  signOutRequestSchema,
   verifyRequestSchema,
   verifyResponseSchema,
 } from '@waypost/domain/auth';
@@ -14,6 +15,7 @@ export const authRoutes: Route[] = [
     method: 'post',
     path: '/auth/code',
     summary: 'E-mail a one-time sign-in code',
+    rateLimit: 'signIn',
     body: codeRequestSchema,
     handle: (context, { body }) => requestSignInCode(context, body.email),
   }),
@@ -21,6 +23,7 @@ export const authRoutes: Route[] = [
     method: 'post',
     path: '/auth/verify',
     summary: 'Exchange a sign-in code for a session token',
+    rateLimit: 'signIn',
     body: verifyRequestSchema,
     response: verifyResponseSchema,
     handle: (context, { body }) => verifySignInCode(context, body),
@@ -30,7 +33,9 @@ export const authRoutes: Route[] = [
     path: '/auth/sign-out',
     summary: 'End the session and the shift',
     access: 'session',
-    handle: (context) => runInTransaction(context, endSession),
+    body: signOutRequestSchema,
+    handle: (context, { body }) =>
+      runInTransaction(context, (transaction) => endSession(transaction, body?.at)),
   }),
   defineRoute({
     method: 'get',

@@ -14,6 +14,7 @@ export const dayPlanRoutes: Route[] = [
     method: 'post',
     path: '/day-plans/preview',
     summary: "Propose assignees and routes for a date's tasks, without storing them",
+    rateLimit: 'plan',
     access: 'dispatcher',
     body: dayPlanRequestSchema,
     response: dayPlanSchema,

@@ -9,6 +9,7 @@ export const visitProofRoutes: Route[] = [
     method: 'get',
     path: '/tasks/:id/proof.pdf',
     summary: "Download a task's proof of visit, for the client",
+    rateLimit: 'export',
     access: 'dispatcher',
     params: idParamsSchema,
     responseContentType: 'application/pdf',
