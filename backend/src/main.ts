@@ -5,7 +5,7 @@ import { SmtpMailer } from './adapters/smtp-mailer';
 import { parseEnvironment } from './config';
 import { applyMigrations } from './database/migrations';
 import { connectPool } from './database/pool';
-import { createLogger } from './logger';
+import { createLogger, logError } from './logger';
 import { loadBundledLocalities } from './modules/geocoding/localities';
 import { runProgram, waitForShutdownSignal } from './run-program';
 import { createServer } from './server';
@@ -13,6 +13,8 @@ import { createServer } from './server';
 await runProgram(async () => {
   const environment = parseEnvironment(process.env);
   const logger = createLogger();
+  // pg-boss's scheduler leaves a query unawaited, so a lost connection would otherwise end the process.
+  process.on('unhandledRejection', (error) => logError(logger, 'Unhandled rejection', error));
   const pool = await connectPool(environment.DATABASE_URL, logger);
   await applyMigrations(pool, logger);
   await loadBundledLocalities(pool, logger);

@@ -10,7 +10,8 @@ export async function runProgram(main: () => Promise<unknown>): Promise<void> {
 
 export function waitForShutdownSignal(): Promise<NodeJS.Signals> {
   return new Promise((resolve) => {
-    process.once('SIGTERM', resolve);
+    // Not `once`: a signal to the process group arrives twice, because npm forwards it too.
+    process.on('SIGTERM', resolve);
     process.once('SIGINT', resolve);
   });
 }

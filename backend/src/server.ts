@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import type { ServerContext, ServerDependencies } from './context';
 import { createApp } from './http/app';
+import { drainConnections } from './http/drain-connections';
 import { jobs } from './jobs/jobs';
 import { createJobQueue, startJobWorkers } from './jobs/job-queue';
 import { DayPlanner } from './modules/day-plans/day-planner';
@@ -12,6 +13,9 @@ import { startSocketServer } from './realtime/socket-server';
 
 /** Node's default of 511 drops connections when thousands of phones reconnect at once. */
 const CONNECTION_BACKLOG = 4096;
+
+/** Longer than a proxy's usual 60 s, so that the proxy never reuses a connection while it is being closed. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface Server {
   context: ServerContext;
@@ -33,7 +37,10 @@ export async function createServer(
     positionAnnouncer: startPositionAnnouncer(dependencies),
     dayPlanner: new DayPlanner(),
   };
-  const httpServer = http.createServer(createApp(context, leadingMiddleware));
+  const httpServer = http.createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createApp(context, leadingMiddleware),
+  );
   const jobWorkers = await startJobWorkers(context, jobs);
   const socketServer = await startSocketServer(context, httpServer);
 
@@ -44,7 +51,7 @@ export async function createServer(
       return (httpServer.address() as AddressInfo).port;
     },
     async close() {
-      await Promise.all([once(httpServer.close(), 'close'), socketServer.close()]);
+      await Promise.all([drainConnections(httpServer), socketServer.close()]);
       context.positionAnnouncer.stop();
       await Promise.all([jobWorkers.stop(), context.dayPlanner.close()]);
     },

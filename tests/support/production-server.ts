@@ -30,7 +30,7 @@ export async function runNpmScript(scriptName: string, scriptArguments: string[]
 /** Runs the command of `npm start` without npm in between, so that `pid` and signals reach the server. */
 async function startServerProcess(variables: object) {
   const { scripts } = JSON.parse(await readFile(new URL('package.json', ROOT_DIRECTORY), 'utf8'));
-  const child = spawn(`exec ${scripts.start}`, {
+  const child = spawn(scripts.start, {
     shell: true,
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, ...variables },

@@ -3,6 +3,8 @@ import type { Logger } from 'winston';
 import { logError } from '../logger';
 
 const CONNECTION_TIMEOUT_MS = 30_000;
+/** With the system's default of 2 hours, queries to a host that has vanished would hold the pool that long. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** Timestamps arrive as ISO 8601 strings and dates as YYYY-MM-DD, as the domain types declare them. */
 function createTypeParsers(): pg.TypeOverrides {
@@ -20,6 +22,7 @@ export async function connectPool(databaseUrl: string, logger: Logger): Promise<
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: createTypeParsers(),
   });
   // An unhandled error event ends the process, and the pool's listener covers only idle clients.

@@ -1,12 +1,19 @@
 import { once } from 'node:events';
-import { Semaphore } from 'async-mutex';
+import { ApiError } from '@waypost/domain/errors';
+import { Semaphore, withTimeout } from 'async-mutex';
 import type { Pool } from 'pg';
 import QueryStream from 'pg-query-stream';
 
 const BATCH_SIZE = 500;
+const MAX_STREAM_COUNT = 3;
+const SLOT_TIMEOUT_MS = 30_000;
 
 /** A stream holds its connection for as long as its reader takes, so streams get only a part of the pool. */
-const streamSlots = new Semaphore(3);
+const streamSlots = withTimeout(
+  new Semaphore(MAX_STREAM_COUNT),
+  SLOT_TIMEOUT_MS,
+  new ApiError('rate_limited', `${MAX_STREAM_COUNT} exports are in progress`, { retryAfterSeconds: 5 }),
+);
 
 export type RowConsumer<Row> = (rows: AsyncIterable<Row>) => Promise<void>;
 

@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 import type { ServerContext, ServerDependencies } from '../context';
+import { runInTransaction } from '../database/transaction';
 import { logError } from '../logger';
 import type { Job } from './job';
 
@@ -60,13 +61,21 @@ async function runWorker(context: ServerContext, job: Job, signal: AbortSignal):
   }
 }
 
+/** Processes that create the same queue at once can deadlock, so they take turns. */
+function createQueues(context: ServerContext, jobs: Job[]): Promise<void> {
+  return runInTransaction(context, async ({ database, jobQueue }) => {
+    await database.query(`SELECT pg_advisory_xact_lock(hashtext('job_queues'))`);
+    await jobQueue.start();
+    for (const { name, schedule } of jobs) {
+      await jobQueue.createQueue(name, { name, ...RETRY_OPTIONS });
+      if (schedule) await jobQueue.schedule(name, schedule);
+    }
+  });
+}
+
 export async function startJobWorkers(context: ServerContext, jobs: Job[]): Promise<JobWorkers> {
   const { jobQueue } = context;
-  await jobQueue.start();
-  for (const { name, schedule } of jobs) {
-    await jobQueue.createQueue(name, { name, ...RETRY_OPTIONS });
-    if (schedule) await jobQueue.schedule(name, schedule);
-  }
+  await createQueues(context, jobs);
 
   const workers = jobs.map((job) => {
     const abortController = new AbortController();
