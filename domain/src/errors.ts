@@ -11,6 +11,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   version_conflict: 409,
   already_reviewed: 409,
   email_in_use: 409,
+  already_applied: 410,
   payload_too_large: 413,
   transition_invalid: 422,
   form_incomplete: 422,

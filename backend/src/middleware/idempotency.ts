@@ -1,3 +1,4 @@
+import { ApiError } from '@waypost/domain/errors';
 import type { UserContext } from '../context';
 import { queryRow } from '../database/database';
 import { runInTransaction } from '../database/transaction';
@@ -19,12 +20,13 @@ export function runIdempotently<Context extends UserContext, Result extends obje
       [user.id, clientId, now],
     );
     if (insertion.rowCount === 0) {
-      const stored = await queryRow<{ response: Result }>(
+      const stored = await queryRow<{ response: Result | null }>(
         database,
         'SELECT response FROM idempotency_keys WHERE user_id = $1 AND client_id = $2',
         [user.id, clientId],
       );
-      return stored.response;
+      if (stored.response) return stored.response;
+      throw new ApiError('already_applied', `clientId ${clientId} was applied, and its response has expired`);
     }
 
     const response = await write(transaction);

@@ -18,6 +18,7 @@ const MESSAGES: Record<FailureCode, string> = {
   version_conflict: 'Someone else has just changed this task. Check it and try again.',
   already_reviewed: 'Another dispatcher has already reviewed this check-in.',
   email_in_use: 'Someone already uses this e-mail address.',
+  already_applied: 'This was already received, so you can discard this copy.',
   payload_too_large: 'This is too large to send.',
   transition_invalid: "The task's current status doesn't allow this.",
   form_incomplete: 'Fill in the required form fields first.',
