@@ -58,10 +58,12 @@ export const dateSchema = z.iso
   .refine((date) => SUPPORTED_YEAR_PATTERN.test(date), SUPPORTED_YEAR_MESSAGE);
 
 /** Normalises to UTC with milliseconds, so that timestamps compare correctly as strings. */
-export const timestampSchema = z.iso
-  .datetime({ offset: true, error: 'must be an ISO 8601 timestamp' })
-  .refine((timestamp) => SUPPORTED_YEAR_PATTERN.test(timestamp), SUPPORTED_YEAR_MESSAGE)
-  .pipe(z.string().overwrite((timestamp) => new Date(timestamp).toISOString()));
+export const timestampSchema = z.iso.datetime({ offset: true, error: 'must be an ISO 8601 timestamp' }).pipe(
+  z
+    .string()
+    .overwrite((timestamp) => new Date(timestamp).toISOString())
+    .regex(SUPPORTED_YEAR_PATTERN, SUPPORTED_YEAR_MESSAGE),
+);
 
 /** A wall-clock time, HH:mm, in the company's timezone. */
 export const timeOfDaySchema = z.iso.time({ precision: -1, error: 'must be an HH:mm time' });
