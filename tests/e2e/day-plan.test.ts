@@ -101,8 +101,8 @@ test('leaves a dropped task unassigned', async ({ team, openApp }) => {
   const { boilerTask } = await createOrderedTasks(team);
   const page = await openSetupForMaya(openApp, team);
   await planRoutes(page);
-  await getRouteCard(page, team.employee).click();
-  await chooseStopAction(page, 'Fix boiler', 'Drop from the plan');
+  await getButton(page, 'Pin 1 for Maya Okafor, Fix boiler').click();
+  await getButton(page, /^Drop from the plan/).click();
   await applyPlan(page);
   expect((await fetchTaskDetail(team.dispatcher, boilerTask)).task.status).toBe('draft');
 });
@@ -113,7 +113,12 @@ test('explains a task that cannot be reached on foot from the start point', asyn
   openApp,
 }) => {
   await importTestAddress(server);
-  await createPlannableTask(team, { title: 'Fix boiler', windowEnd: getPlanTime('08:15'), ...OTHER_SITE });
+  await createPlannableTask(team, {
+    title: 'Fix boiler',
+    windowEnd: getPlanTime('08:15'),
+    address: '4800 14th Street NW',
+    ...OTHER_SITE,
+  });
   const page = await openSetupForMaya(openApp, team);
   await getRadio(page, 'Walking').click();
   await getButton(page, /^Start point: /).click();

@@ -9,7 +9,7 @@ import { StopRow } from './StopRow';
 import type { DisplayRoute } from './use-display-routes';
 
 const START_SOURCE_TEXTS: Record<PlanRoute['startSource'], string> = {
-  position: 'from their recent position',
+  position: 'from their position',
   start_point: 'from the start point',
   first_stop: 'at the first stop',
 };
@@ -52,7 +52,7 @@ export function StopList({ route, travelMode, onSelectTask, onClose }: StopListP
         <View style={styles.start}>
           <IconLine
             icon="radio-button-on"
-            text={`Starts ${formatter.formatTime(route.startTime)} ${START_SOURCE_TEXTS[route.startSource]}`}
+            text={`Ready at ${formatter.formatTime(route.startTime)}, ${START_SOURCE_TEXTS[route.startSource]}`}
           />
         </View>
       }
