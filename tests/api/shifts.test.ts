@@ -78,6 +78,21 @@ describe('automatic end', () => {
     expect(body).toEqual({ storedCount: 1, discardedCount: 1, shiftOn: false });
   });
 
+  test('a delayed sign-out closes the interval at its own time', async ({ server, team }) => {
+    await putShift(team.employee, true, getTimeMinutesAgo(server, 30));
+    await team.employee.api.post('/auth/sign-out', { at: getTimeMinutesAgo(server, 10) });
+    const fixes = [11, 9].map((ageMinutes) => buildFix({ at: getTimeMinutesAgo(server, ageMinutes) }));
+    const { body } = await postFixes(await signInTestUser(server, team.employee), fixes);
+    expect(body).toEqual({ storedCount: 1, discardedCount: 1, shiftOn: false });
+  });
+
+  test('a delayed sign-out leaves a later shift open', async ({ server, team }) => {
+    const otherSession = await signInTestUser(server, team.employee);
+    await putShift(otherSession, true, getTimeMinutesAgo(server, 5));
+    await team.employee.api.post('/auth/sign-out', { at: getTimeMinutesAgo(server, 10) });
+    expect(await fetchOwnUser(otherSession)).toMatchObject({ shiftOn: true });
+  });
+
   test.for([{ role: 'dispatcher' }, { active: false }])(
     'the edit %j ends the shift',
     async (fields, { team }) => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addMilliseconds, HOUR_MS, SECOND_MS } from '@waypost/domain/time';
+import { retryPendingSignOut, startSignOutRetries } from '@waypost/mobile/session/pending-sign-out';
 import { SessionManager } from '@waypost/mobile/session/session-manager';
 import { addShiftTracker } from '@waypost/mobile/tracking/shift-tracker';
 import { describe, expect, onTestFinished, vi } from 'vitest';
@@ -8,7 +9,7 @@ import { test } from '../support/api-test';
 import { signInTestUser } from '../support/test-company';
 import { createTestPhone } from '../support/test-phone';
 import { TEST_SITE } from '../support/test-tasks';
-import { fetchOwnUser, listStoredFixes, putShift } from '../support/test-tracking';
+import { fetchOwnUser, getTimeMinutesAgo, listStoredFixes, putShift } from '../support/test-tracking';
 
 /** The phone shares the server's stopped clock, and gets only the samples that the test delivers. */
 function createPhone(server, clockErrorMs = 0) {
@@ -163,11 +164,6 @@ describe('shift', () => {
     expect(await buffer.readState()).toMatchObject({ lastFix: null });
   });
 
-  test('continues a shift that is open on the server at sign-in', async ({ server, team: { employee } }) => {
-    await putShift(employee, true);
-    await waitForUpdates(await signIn(createPhone(server), employee), true);
-  });
-
   test('restarts updates on each return to the foreground', async ({ server, team: { employee } }) => {
     const phone = await startShift(server, employee);
     phone.device.isForeground.setValue(false);
@@ -180,6 +176,84 @@ describe('shift', () => {
     const phone = await startShift(server, employee);
     phone.device.updateSettings({ locationAccess: 'background_denied' });
     await waitForUpdates(phone, false);
+  });
+});
+
+describe('shift that was started on another phone', () => {
+  function waitForShiftStart({ services, session }, expectedStart) {
+    const { buffer } = services.shiftTracker.getUserTracking(session.userId);
+    return expect.poll(() => buffer.readState()).toMatchObject({ shiftStartedAt: expectedStart });
+  }
+
+  async function signInDuringShift(server, employee) {
+    const phone = createPhone(server);
+    const startedAt = getTimeMinutesAgo(server, 30);
+    await putShift(employee, true, startedAt);
+    const signedInPhone = await signIn(phone, employee);
+    await waitForShiftStart(signedInPhone, startedAt);
+    return signedInPhone;
+  }
+
+  test('is not tracked after sign-in', async ({ server, team: { employee } }) => {
+    await deliverSamples(await signInDuringShift(server, employee), 2);
+    expect(await listStoredFixes(server, employee)).toEqual([]);
+  });
+
+  test('is tracked after the user switches it on', async ({ server, team: { employee } }) => {
+    const phone = await signInDuringShift(server, employee);
+    await setShiftOn(phone, true);
+    await deliverSamples(phone, 2);
+    expect(await listStoredFixes(server, employee)).toHaveLength(2);
+  });
+
+  test("stops updates when it has replaced this phone's shift", async ({ server, team: { employee } }) => {
+    const phone = await startShift(server, employee);
+    phone.device.updateSettings({ isOffline: true });
+    server.clock.advanceTime(HOUR_MS);
+    await putShift(employee, false, getTimeMinutesAgo(server, 20));
+    await putShift(employee, true, getTimeMinutesAgo(server, 10));
+    phone.device.updateSettings({ isOffline: false });
+    await waitForShiftStart(phone, getTimeMinutesAgo(server, 10));
+    await waitForUpdates(phone, false);
+  });
+});
+
+describe('offline sign-out', () => {
+  async function signOutOffline(server, employee) {
+    const phone = await startShift(server, await signInTestUser(server, employee));
+    phone.device.updateSettings({ isOffline: true });
+    await phone.sessionManager.signOut();
+    return phone;
+  }
+
+  test('ends the shift on the server after reconnecting', async ({ server, team: { employee } }) => {
+    const phone = await signOutOffline(server, employee);
+    onTestFinished(startSignOutRetries(phone.services));
+    phone.device.updateSettings({ isOffline: false });
+    await expect.poll(() => fetchOwnUser(employee)).toMatchObject({ shiftOn: false });
+  });
+
+  test('ends the shift before the next sign-in', async ({ server, team: { employee } }) => {
+    const phone = await signOutOffline(server, employee);
+    phone.device.updateSettings({ isOffline: false });
+    await signIn(phone, employee);
+    expect(await fetchOwnUser(employee)).toMatchObject({ shiftOn: false });
+  });
+
+  test('revokes the token after reconnecting', async ({ server, team: { employee } }) => {
+    const phone = await startShift(server, employee);
+    phone.device.updateSettings({ isOffline: true });
+    await phone.sessionManager.signOut();
+    phone.device.updateSettings({ isOffline: false });
+    await retryPendingSignOut(phone.services);
+    expect((await employee.api.get('/me')).status).toBe(401);
+  });
+
+  test('deletes the token once the server has answered', async ({ server, team: { employee } }) => {
+    const phone = await signOutOffline(server, employee);
+    phone.device.updateSettings({ isOffline: false });
+    await retryPendingSignOut(phone.services);
+    expect(await phone.services.secureStorage.getAllKeys()).toEqual([]);
   });
 });
 

@@ -1,12 +1,14 @@
 import { isShiftOpen } from '@waypost/domain/tracking';
 import { useSession } from '../session/session-context';
-import { countPendingFixes } from '../tracking/fix-buffer';
+import { countPendingFixes, getTrackedShiftStart } from '../tracking/fix-buffer';
 import { useNow } from './use-now';
 import { useObservable } from './use-observable';
 
 export interface Shift {
   /** Null while off shift. */
   startedAt: string | null;
+  /** On shift, and switched on on this phone. */
+  isTracked: boolean;
   /** The server has not acknowledged the last start or end yet. */
   isPending: boolean;
   lastFixAt: string | null;
@@ -22,6 +24,7 @@ export function useShift(): Shift {
   const now = useNow();
   return {
     startedAt: isShiftOpen(state.shiftStartedAt, now) ? state.shiftStartedAt : null,
+    isTracked: isShiftOpen(getTrackedShiftStart(state), now),
     isPending: state.pendingShiftChanges.length > 0,
     lastFixAt: state.lastFix?.at ?? null,
     pendingFixCount: countPendingFixes(state),

@@ -10,6 +10,7 @@ import { NotEligibleScreen } from '../screens/auth/NotEligibleScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { StorageFailedScreen } from '../screens/auth/StorageFailedScreen';
 import { useServices } from '../services/services-context';
+import { startSignOutRetries } from '../session/pending-sign-out';
 import { SessionContext, SessionManagerContext } from '../session/session-context';
 import { SessionManager, type SessionState } from '../session/session-manager';
 import { AppNavigator } from './AppNavigator';
@@ -46,6 +47,8 @@ export function SessionGate(): ReactNode {
     void sessionManager.restoreSession().then(SplashScreen.hide);
     return () => void sessionManager.stopSession();
   }, [sessionManager]);
+
+  useEffect(() => startSignOutRetries(services), [services]);
 
   return (
     <SessionManagerContext value={sessionManager}>

@@ -1,11 +1,11 @@
 import { SECOND_MS } from '@waypost/domain/time';
-import { ApiClient } from '../api/api-client';
 import { ObservableValue } from '../services/observable-value';
 import type { DeviceServices } from '../services/services';
 import { accountReceived } from '../store/account-slice';
 import { selectUnsentChangeCount } from '../store/queue/queue-selectors';
 import { startSessionWorkers } from '../sync/session-workers';
 import { countPendingFixes } from '../tracking/fix-buffer';
+import { retryPendingSignOut, submitSignOut } from './pending-sign-out';
 import {
   deleteStoredSession,
   loadStoredSession,
@@ -68,6 +68,7 @@ export class SessionManager {
       this.state.setValue({ status: 'not_eligible', storedSession });
       return;
     }
+    await retryPendingSignOut(this.services);
     await saveStoredSession(this.services, storedSession);
     const session = await this.startSession(storedSession);
     // The store may have restored an older account from this user's previous session.
@@ -96,10 +97,7 @@ export class SessionManager {
       state.status === 'not_eligible' ? state.storedSession.token : this.runningSession?.session.token;
     await this.endSession('signed_out');
     this.state.setValue({ status: 'signed_out' });
-    // Signing out works offline too. The phone no longer holds the token, and the server expires it.
-    await new ApiClient(this.services, { token })
-      .sendRequest({ method: 'POST', url: '/auth/sign-out' })
-      .catch(() => undefined);
+    if (token) await submitSignOut(this.services, token).catch(this.services.crashReporter.recordError);
   }
 
   /** Stops the workers and keeps the user signed in. */

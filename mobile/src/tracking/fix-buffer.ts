@@ -9,6 +9,8 @@ const CHUNK_SIZE = MAX_FIXES_PER_BATCH;
 
 export interface FixBufferState {
   shiftStartedAt: string | null;
+  /** The user switched the shift on here. False for a shift that is only known from the server. */
+  isStartedLocally: boolean;
   pendingShiftChanges: ShiftChange[];
   lastFix: LocationFix | null;
   /** Fixes are numbered from 0. Those from readIndex up to, but excluding, writeIndex are unsent. */
@@ -24,6 +26,7 @@ interface FixBatch {
 
 const INITIAL_STATE: FixBufferState = {
   shiftStartedAt: null,
+  isStartedLocally: false,
   pendingShiftChanges: [],
   lastFix: null,
   readIndex: 0,
@@ -32,6 +35,11 @@ const INITIAL_STATE: FixBufferState = {
 
 export function countPendingFixes({ readIndex, writeIndex }: FixBufferState): number {
   return writeIndex - readIndex;
+}
+
+/** The start of the shift whose fixes this phone records, or null when it records none. */
+export function getTrackedShiftStart({ shiftStartedAt, isStartedLocally }: FixBufferState): string | null {
+  return isStartedLocally ? shiftStartedAt : null;
 }
 
 function getChunkKey(fixIndex: number): string {
@@ -95,21 +103,26 @@ export class FixBuffer {
       this.commitState({
         ...state,
         shiftStartedAt: change.shiftOn ? change.at : null,
+        isStartedLocally: change.shiftOn,
         pendingShiftChanges: [...state.pendingShiftChanges, change],
       }),
     );
   }
 
-  acknowledgeOldestShiftChange(): Promise<void> {
-    return this.runWrite((state) =>
-      this.commitState({ ...state, pendingShiftChanges: state.pendingShiftChanges.slice(1) }),
-    );
+  /** After the last pending change, adopts the server's start time, which can precede this phone's. */
+  acknowledgeOldestShiftChange(serverShiftStart: string | null): Promise<void> {
+    return this.runWrite((state) => {
+      const pendingShiftChanges = state.pendingShiftChanges.slice(1);
+      const shiftStartedAt = pendingShiftChanges.length === 0 ? serverShiftStart : state.shiftStartedAt;
+      return this.commitState({ ...state, shiftStartedAt, pendingShiftChanges });
+    });
   }
 
   /** Ignored while a shift change is unsent, because the server's answer does not include that change. */
   applyServerShift(shiftStartedAt: string | null): Promise<void> {
     return this.runWrite(async (state) => {
-      if (state.pendingShiftChanges.length === 0) await this.commitState({ ...state, shiftStartedAt });
+      if (state.pendingShiftChanges.length > 0 || state.shiftStartedAt === shiftStartedAt) return;
+      await this.commitState({ ...state, shiftStartedAt, isStartedLocally: false });
     });
   }
 

@@ -35,7 +35,7 @@ export class FixUploader {
     });
   }
 
-  /** Adopts a shift that was started or ended elsewhere. The lock keeps an upload from outdating the answer. */
+  /** Stores a shift that was started or ended elsewhere. The lock keeps an upload from outdating the answer. */
   fetchServerShift(api: ApiClient): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const { user } = await api.fetchJson<Account>({ url: '/me' });
@@ -51,8 +51,7 @@ export class FixUploader {
       url: '/me/shift',
       data: change,
     });
-    await this.buffer.acknowledgeOldestShiftChange();
-    if (response) await this.buffer.applyServerShift(response.user.shiftStartedAt);
+    await this.buffer.acknowledgeOldestShiftChange(response?.user.shiftStartedAt ?? null);
     return true;
   }
 

@@ -10,7 +10,7 @@ import { ObservableValue } from '../services/observable-value';
 import type { DeviceServices } from '../services/services';
 import { loadStoredSession } from '../session/stored-session';
 import { createUserStorage } from '../session/user-storage';
-import { FixBuffer } from './fix-buffer';
+import { FixBuffer, getTrackedShiftStart } from './fix-buffer';
 import { FixUploader } from './fix-uploader';
 
 /** Stored apart from the session, so that recording continues while the keychain is unreadable. */
@@ -83,16 +83,16 @@ export class ShiftTracker {
     const fixCount = await this.recordSamples(buffer, samples, clock);
     if (fixCount > 0 && !uploader.isUploading()) await this.attemptUpload(userId, uploader, clock);
 
-    const { shiftStartedAt } = await buffer.readState();
-    if (!isShiftOpen(shiftStartedAt, clock.getNow())) await this.stopUpdates();
+    const shiftStart = getTrackedShiftStart(await buffer.readState());
+    if (!isShiftOpen(shiftStart, clock.getNow())) await this.stopUpdates();
   }
 
   private recordSamples(buffer: FixBuffer, samples: LocationSample[], clock: ServerClock): Promise<number> {
-    return buffer.appendFixes(async ({ shiftStartedAt, lastFix }) => {
+    return buffer.appendFixes(async (state) => {
       const shiftSamples = samples
         .map((sample) => ({ ...sample, at: addMilliseconds(sample.at, clock.offsetMs.getValue()) }))
-        .filter((sample) => isWithinShift(shiftStartedAt, sample.at));
-      const selectedSamples = selectFixSamples(lastFix, shiftSamples);
+        .filter((sample) => isWithinShift(getTrackedShiftStart(state), sample.at));
+      const selectedSamples = selectFixSamples(state.lastFix, shiftSamples);
       if (selectedSamples.length === 0) return [];
       const battery = await this.services.location.getBatteryLevel();
       return selectedSamples.map(({ at, lat, lng, accuracyM }) => ({ at, lat, lng, accuracyM, battery }));

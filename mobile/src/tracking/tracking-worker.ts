@@ -5,7 +5,7 @@ import { allowsTracking } from '../services/location-service';
 import type { SessionWorker, UserSession } from '../session/user-session';
 import { accountReceived, selectUser } from '../store/account-slice';
 import { refreshRequested } from '../store/sync-actions';
-import type { FixBufferState } from './fix-buffer';
+import { getTrackedShiftStart, type FixBufferState } from './fix-buffer';
 
 /** Location can be switched off from the notification shade, which causes no foreground event. */
 const POLL_INTERVAL_MS = MINUTE_MS;
@@ -30,12 +30,12 @@ export function startTrackingWorker({
   }
 
   async function startOrStopUpdates(): Promise<void> {
-    const { shiftStartedAt } = await buffer.readState();
+    const shiftStart = getTrackedShiftStart(await buffer.readState());
     if (signal.aborted) return;
     const access = shiftTracker.access.getValue();
-    const isOnShift = isEmployee() && isShiftOpen(shiftStartedAt, clock.getNow());
+    const isTracked = isEmployee() && isShiftOpen(shiftStart, clock.getNow());
     // With location switched off the task stays registered, so that it resumes without the app being opened.
-    if (!isOnShift || access === 'foreground_denied' || access === 'background_denied')
+    if (!isTracked || access === 'foreground_denied' || access === 'background_denied')
       await shiftTracker.stopUpdates();
     else if (allowsTracking(access)) await shiftTracker.startUpdates(userId);
   }
@@ -55,7 +55,7 @@ export function startTrackingWorker({
 
   let previousState = buffer.state.getValue();
   function handleBufferChange(state: FixBufferState): void {
-    if (state.shiftStartedAt !== previousState.shiftStartedAt) restartUpdates();
+    if (getTrackedShiftStart(state) !== getTrackedShiftStart(previousState)) restartUpdates();
     if (state.pendingShiftChanges.length > previousState.pendingShiftChanges.length) void uploadPending();
     previousState = state;
   }

@@ -1,8 +1,16 @@
 import { saveStoredSession } from '@waypost/mobile/session/stored-session';
+import { createUserStorage } from '@waypost/mobile/session/user-storage';
+import { FixBuffer } from '@waypost/mobile/tracking/fix-buffer';
 import { markConsentAnswered } from '@waypost/mobile/tracking/location-consent';
 import { DEVICE_SETTINGS_STORAGE_KEY } from '@waypost/preview/browser-device';
 import { requireSuccess } from '../api-client';
 import { InMemoryStorage } from '../in-memory-storage';
+
+async function markShiftStartedLocally(storage, { id, shiftStartedAt }) {
+  const buffer = new FixBuffer(createUserStorage(storage, id));
+  await buffer.appendShiftChange({ shiftOn: true, at: shiftStartedAt });
+  await buffer.acknowledgeOldestShiftChange(shiftStartedAt);
+}
 
 /** The browser storage of a phone on which `user` is signed in, or nobody when that is null. */
 export async function buildStorageState(user, { deviceSettings = {}, storedValues = {} }) {
@@ -11,6 +19,7 @@ export async function buildStorageState(user, { deviceSettings = {}, storedValue
     const account = await requireSuccess(user.api.get('/me'));
     await saveStoredSession({ storage, secureStorage: storage }, { token: user.token, ...account });
     await markConsentAnswered(storage, user.id);
+    if (account.user.shiftOn) await markShiftStartedLocally(storage, account.user);
   }
   await storage.setItem(DEVICE_SETTINGS_STORAGE_KEY, JSON.stringify(deviceSettings));
   const localStorage = [...storage.values, ...Object.entries(storedValues)].map(([name, value]) => ({

@@ -4,7 +4,7 @@ import { ApiError } from '@waypost/domain/errors';
 import { DAY_MS, MINUTE_MS } from '@waypost/domain/time';
 import type { ServerContext, SessionContext } from '../../context';
 import { publishEvents } from '../../realtime/server-events';
-import { endShift } from '../tracking/shifts.service';
+import { changeShift } from '../tracking/shifts.service';
 import { deleteSession, findSessionByTokenHash, insertSession, recordSessionUse } from './session.queries';
 
 export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
@@ -47,9 +47,11 @@ export async function authenticateToken(context: ServerContext, token: string): 
   return sessionContext;
 }
 
-export async function endSession(transaction: SessionContext): Promise<void> {
+/** Also ends the shift at `at`, unless the open shift started after that time. */
+export async function endSession(transaction: SessionContext, at = transaction.now): Promise<void> {
   const { database, sessionId, user, company } = transaction;
   await deleteSession(database, sessionId);
-  await endShift(transaction, user.id);
+  const hasLaterShift = user.shiftStartedAt !== null && user.shiftStartedAt > at;
+  if (!hasLaterShift) await changeShift(transaction, { shiftOn: false, at });
   await publishEvents(database, [{ type: 'session_ended', companyId: company.id, sessionId }]);
 }

@@ -2,6 +2,7 @@ import { getShiftExpiry } from '@waypost/domain/tracking';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
+  Banner,
   Column,
   IconTile,
   ListCard,
@@ -38,7 +39,7 @@ function ShiftTimes({ startedAt }: { startedAt: string }): ReactNode {
 }
 
 export function ShiftCard(): ReactNode {
-  const { startedAt, setShiftOn } = useShift();
+  const { startedAt, isTracked, setShiftOn } = useShift();
   const { showToast } = useOverlay();
   const shiftChange = useAsyncAction(setShiftOn, () =>
     showToast("Your shift wasn't changed. Free up storage on your phone and try again.", 'error'),
@@ -46,18 +47,33 @@ export function ShiftCard(): ReactNode {
   const isOnShift = startedAt !== null;
 
   return (
-    <ListCard>
-      <SwitchRow
-        leading={
-          <IconTile name={isOnShift ? 'navigate' : 'moon'} color={isOnShift ? 'success' : 'secondaryText'} />
-        }
-        title="Work shift"
-        subtitle={isOnShift ? 'You are on shift' : 'You are off shift'}
-        value={isOnShift}
-        onChange={shiftChange.run}
-      />
-      {isOnShift && <ShiftTimes startedAt={startedAt} />}
-    </ListCard>
+    <>
+      <ListCard>
+        <SwitchRow
+          leading={
+            <IconTile
+              name={isOnShift ? 'navigate' : 'moon'}
+              color={isOnShift ? 'success' : 'secondaryText'}
+            />
+          }
+          title="Work shift"
+          subtitle={isOnShift ? 'You are on shift' : 'You are off shift'}
+          value={isOnShift}
+          onChange={shiftChange.run}
+        />
+        {isOnShift && <ShiftTimes startedAt={startedAt} />}
+      </ListCard>
+      {isOnShift && !isTracked && (
+        <Banner
+          severity="warning"
+          icon="phone-portrait"
+          title="Not sharing from this phone"
+          message="Your shift started on another phone, or before you signed in."
+          actionLabel="Share"
+          onPress={() => shiftChange.run(true)}
+        />
+      )}
+    </>
   );
 }
 

@@ -36,11 +36,11 @@ const BATTERY_INSTRUCTION =
     : "Turn off Low Power Mode, and don't swipe Waypost away during a shift.";
 
 function getTrackingStatus(
-  { startedAt, lastFixAt }: Shift,
+  { startedAt, isTracked, lastFixAt }: Shift,
   access: LocationAccess | null,
   now: Date,
 ): TrackingStatus {
-  if (startedAt === null) return 'off';
+  if (startedAt === null || !isTracked) return 'off';
   if (access !== null && !allowsTracking(access)) return 'blocked';
   const hasShiftFix = lastFixAt !== null && lastFixAt >= startedAt;
   if (isPositionStale(hasShiftFix ? lastFixAt : startedAt, now)) return 'stale';

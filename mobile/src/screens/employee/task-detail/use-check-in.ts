@@ -16,12 +16,20 @@ const START_SHIFT_DIALOG = {
   cancelLabel: 'Not now',
 };
 
+const SHARE_LOCATION_DIALOG = {
+  title: 'Share your location from this phone?',
+  message: "You are on shift, but this phone isn't showing your dispatcher where you are.",
+  confirmLabel: 'Share location',
+  cancelLabel: 'Not now',
+};
+
 function useShiftOffer(): () => void {
-  const { startedAt, setShiftOn } = useShift();
+  const { startedAt, isTracked, setShiftOn } = useShift();
   const { requestConfirmation, showToast } = useOverlay();
   const offer = useAsyncAction(
     async () => {
-      if (startedAt === null && (await requestConfirmation(START_SHIFT_DIALOG))) await setShiftOn(true);
+      const dialog = startedAt === null ? START_SHIFT_DIALOG : SHARE_LOCATION_DIALOG;
+      if (!isTracked && (await requestConfirmation(dialog))) await setShiftOn(true);
     },
     (message) => showToast(message, 'error'),
   );

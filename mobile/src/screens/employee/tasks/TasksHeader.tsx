@@ -4,17 +4,23 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TabHeader } from '../../../components/layout/ScreenHeaders';
 import { Column, darkColors, ProgressBar, radii, Row, Text } from '../../../components/ui';
+import type { Formatter } from '../../../format/formatter';
 import { useFormatter } from '../../../hooks/use-formatter';
-import { useShift } from '../../../hooks/use-shift';
+import { useShift, type Shift } from '../../../hooks/use-shift';
+
+function describeShift({ startedAt, isTracked }: Shift, formatter: Formatter): string {
+  if (startedAt === null) return 'Off shift';
+  return isTracked ? `On shift since ${formatter.formatTime(startedAt)}` : 'On shift, not sharing';
+}
 
 function ShiftStatus(): ReactNode {
   const formatter = useFormatter();
-  const { startedAt } = useShift();
+  const shift = useShift();
   return (
     <Row>
-      <View style={[styles.shiftDot, startedAt !== null && styles.activeShiftDot]} />
+      <View style={[styles.shiftDot, shift.isTracked && styles.activeShiftDot]} />
       <Text variant="secondaryStrong" color="onHeader">
-        {startedAt ? `On shift since ${formatter.formatTime(startedAt)}` : 'Off shift'}
+        {describeShift(shift, formatter)}
       </Text>
     </Row>
   );
