@@ -1,5 +1,8 @@
 import { seedDatabase } from '@waypost/dev-server/seed/seed-database';
+import { recordSimulatedFixes, startSimulatedShifts } from '@waypost/dev-server/simulated-phones';
 import { TASK_STATUSES } from '@waypost/domain/task-status';
+import { HOUR_MS } from '@waypost/domain/time';
+import { isPositionStale } from '@waypost/domain/tracking';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { createTestCompany, signInTestUser } from '../support/test-company';
 import { startTestServer } from '../support/test-server';
@@ -34,6 +37,24 @@ test('adds no tasks on a second start on the same day', async () => {
 test('seeds work in every status again on a later day', async () => {
   await seedAndListTasks('2027-01-08', '09:00');
   expect(collectStatuses(await seedAndListTasks('2027-01-12', '09:00'))).toEqual(new Set(TASK_STATUSES));
+});
+
+test('simulated phones report after a restart, except for Tess and a signed-in employee', async () => {
+  const { company, users } = await seedDatabase(server.context);
+  await signInTestUser(server, users.maya);
+  server.clock.advanceTime(17 * HOUR_MS);
+
+  await startSimulatedShifts(server.context, company);
+  await recordSimulatedFixes(server.context, company);
+
+  const admin = await signInTestUser(server, users.alex);
+  const { body } = await admin.api.get('/users');
+  const liveUsers = body.users.filter(({ lastFixAt }) => !isPositionStale(lastFixAt, server.clock.getNow()));
+  expect(liveUsers.map(({ displayName }) => displayName)).toEqual([
+    'Diego Ramos',
+    'Jonas Lind',
+    'Priya Nair',
+  ]);
 });
 
 test('does not seed a database that holds another company', async () => {

@@ -22,6 +22,7 @@ import { previewCors } from './preview-cors';
 import { RecordingPushSender } from './recording-push-sender';
 import { TEST_LOGINS } from './seed/seed-accounts';
 import { seedDatabase } from './seed/seed-database';
+import { startSimulatedPhones } from './simulated-phones';
 
 const MEDIA_DIRECTORY = fileURLToPath(new URL('../.media', import.meta.url));
 
@@ -68,6 +69,7 @@ await runProgram(async () => {
     [previewCors, createPanelRouter(pool, mailer)],
   );
   const team = await seedDatabase(server.context);
+  if (team) await startSimulatedPhones(server.context, team.company);
   await server.listen(API_PORT);
   printInstructions(team !== null);
 });

@@ -3,24 +3,19 @@ import type { ServerContext, UserContext } from '@waypost/backend/context';
 import { createCheckIn } from '@waypost/backend/modules/check-ins/check-ins.service';
 import { createTask } from '@waypost/backend/modules/tasks/dispatch.service';
 import { changeTaskStatus } from '@waypost/backend/modules/tasks/task-actions.service';
-import { calculateDistanceM, offsetPoint } from '@waypost/domain/geo';
+import { offsetPoint } from '@waypost/domain/geo';
 import type { NewTaskFields, Task } from '@waypost/domain/task';
 import type { TaskStatus } from '@waypost/domain/task-status';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@waypost/domain/time';
-import rrad from 'rrad/addresses-us-all.min.json' with { type: 'json' };
 import { isAssignable } from '@waypost/domain/user';
 import { buildUserContext, type DemoTeam } from './seed-accounts';
+import { selectTaskAddresses } from './seed-addresses';
 import { findTemplateId, seedFormResponse } from './seed-forms';
 import { seedPhotos } from './seed-photos';
 import type { PictureName } from './site-pictures';
 import { getCyclicItem, type TaskScenario } from './task-scenarios';
 
-export const CITY_CENTER = { lat: 38.9072, lng: -77.0369 };
-const SERVICE_RADIUS_M = 3500;
-const ADDRESSES = rrad.addresses.filter(
-  ({ address1, coordinates }) =>
-    /^\d+ /.test(address1) && calculateDistanceM(coordinates, CITY_CENTER) < SERVICE_RADIUS_M,
-);
+const ADDRESSES = selectTaskAddresses();
 
 const CLIENT_NAMES = [
   'Logan Corner Grocery',

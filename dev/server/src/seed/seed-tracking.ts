@@ -7,9 +7,9 @@ import { addMilliseconds, getLocalDate, MINUTE_MS } from '@waypost/domain/time';
 import type { Task } from '@waypost/domain/task';
 import type { TrackPoint } from '@waypost/domain/tracking';
 import type { DemoTeam } from './seed-accounts';
-import { CITY_CENTER } from './seed-tasks';
 import { listDriveCorners, simulateFixes } from './street-routes';
 
+const CITY_CENTER = { lat: 38.9072, lng: -77.0369 };
 const DEPOT = { lat: 38.9155, lng: -77.0219 };
 const DRIVE_DURATION_MS = 12 * MINUTE_MS;
 const TIME_BEFORE_FIRST_VISIT_MS = 20 * MINUTE_MS;
