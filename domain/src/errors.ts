@@ -24,6 +24,18 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
 
+/** The errors that end a session: the backend closes its socket, and the app signs out. */
+const SESSION_ERROR_CODES = [
+  'session_invalid',
+  'user_deactivated',
+  'subscription_inactive',
+] satisfies ErrorCode[];
+export type SessionErrorCode = (typeof SESSION_ERROR_CODES)[number];
+
+export function isSessionErrorCode(code: string): code is SessionErrorCode {
+  return SESSION_ERROR_CODES.some((sessionErrorCode) => sessionErrorCode === code);
+}
+
 export const validationIssueSchema = z.object({ path: z.string(), message: z.string() });
 export type ValidationIssue = z.infer<typeof validationIssueSchema>;
 

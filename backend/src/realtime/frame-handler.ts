@@ -1,4 +1,4 @@
-import { ApiError, createValidationError, type ErrorCode } from '@waypost/domain/errors';
+import { ApiError, createValidationError, isSessionErrorCode } from '@waypost/domain/errors';
 import { idSchema } from '@waypost/domain/primitives';
 import { clientFrameSchema, type ClientFrame } from '@waypost/domain/socket-frames';
 import { Semaphore } from 'async-mutex';
@@ -15,8 +15,6 @@ import type { SubscriberRegistry } from './subscriber-registry';
 
 /** Leaves most of the connection pool to messages and requests while thousands of phones reconnect. */
 const MAX_CONCURRENT_AUTHENTICATION_COUNT = 4;
-
-const ACCESS_ERROR_CODES: ErrorCode[] = ['session_invalid', 'user_deactivated', 'subscription_inactive'];
 
 const clientIdHolderSchema = z.object({ clientId: idSchema });
 
@@ -89,7 +87,7 @@ export function createFrameHandler(context: ServerContext, registry: SubscriberR
   }
 
   function reportError(connection: Connection, error: ApiError, input: unknown): void {
-    if (connection.token === null || ACCESS_ERROR_CODES.includes(error.code)) {
+    if (connection.token === null || isSessionErrorCode(error.code)) {
       connection.closeWithError(error);
       return;
     }

@@ -1,4 +1,9 @@
-import { ApiError, errorResponseSchema, type ErrorCode } from '@waypost/domain/errors';
+import {
+  ApiError,
+  errorResponseSchema,
+  isSessionErrorCode,
+  type SessionErrorCode,
+} from '@waypost/domain/errors';
 import { SECOND_MS, SERVER_TIME_HEADER } from '@waypost/domain/time';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import type { DeviceServices } from '../services/services';
@@ -6,17 +11,6 @@ import { ConnectionError } from './request-errors';
 import type { ServerClock } from './server-clock';
 
 const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
-
-const SESSION_ERROR_CODES = [
-  'session_invalid',
-  'user_deactivated',
-  'subscription_inactive',
-] satisfies ErrorCode[];
-export type SessionErrorCode = (typeof SESSION_ERROR_CODES)[number];
-
-export function isSessionErrorCode(code: string): code is SessionErrorCode {
-  return SESSION_ERROR_CODES.some((sessionErrorCode) => sessionErrorCode === code);
-}
 
 export type ApiRequest = Omit<AxiosRequestConfig, 'headers'> & {
   url: string;

@@ -1,4 +1,5 @@
-import { ApiClient, type SessionErrorCode } from '../api/api-client';
+import type { SessionErrorCode } from '@waypost/domain/errors';
+import { ApiClient } from '../api/api-client';
 import { loadServerClock, type ServerClock } from '../api/server-clock';
 import type { DeviceServices } from '../services/services';
 import { createUserStore, type UserStore } from '../store/create-store';

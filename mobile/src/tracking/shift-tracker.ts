@@ -1,8 +1,9 @@
+import { isSessionErrorCode } from '@waypost/domain/errors';
 import { selectFixSamples } from '@waypost/domain/fix-sampling';
 import { addMilliseconds, SECOND_MS } from '@waypost/domain/time';
 import { isShiftOpen, isWithinShift } from '@waypost/domain/tracking';
 import { Mutex } from 'async-mutex';
-import { ApiClient, isSessionErrorCode } from '../api/api-client';
+import { ApiClient } from '../api/api-client';
 import { getErrorCode } from '../api/request-errors';
 import { loadServerClock, type ServerClock } from '../api/server-clock';
 import type { LocationAccess, LocationSample } from '../services/location-service';

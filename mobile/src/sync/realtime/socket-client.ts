@@ -1,5 +1,5 @@
 import type { Message, MessageRequest } from '@waypost/domain/chat';
-import { ApiError } from '@waypost/domain/errors';
+import { ApiError, isSessionErrorCode } from '@waypost/domain/errors';
 import {
   serverFrameSchema,
   SOCKET_PATH,
@@ -7,7 +7,6 @@ import {
   type ServerFrame,
 } from '@waypost/domain/socket-frames';
 import { SECOND_MS } from '@waypost/domain/time';
-import { isSessionErrorCode } from '../../api/api-client';
 import { ConnectionError } from '../../api/request-errors';
 import { ObservableValue, type Unsubscribe } from '../../services/observable-value';
 import type { DeviceServices } from '../../services/services';
