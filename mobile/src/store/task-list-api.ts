@@ -1,5 +1,6 @@
 import type { TaskCounts, TaskFilters, TaskListResponse, TaskSort } from '@waypost/domain/task-list';
 import type { ApiRequest } from '../api/api-client';
+import type { AppThunk } from './create-store';
 import { serverApi } from './server-api';
 
 const PAGE_SIZE = 100;
@@ -23,5 +24,13 @@ const taskListApi = serverApi.injectEndpoints({
     }),
   }),
 });
+
+/** A refetch requests every cached page, so the pages that the user has left are not kept. */
+export function evictLaterPages(query: TaskQuery): AppThunk<unknown> {
+  return taskListApi.util.updateQueryData('listTaskPages', query, ({ pages, pageParams }) => {
+    pages.splice(1);
+    pageParams.splice(1);
+  });
+}
 
 export const { useListTaskPagesInfiniteQuery, useGetTaskCountsQuery } = taskListApi;

@@ -48,6 +48,7 @@ export function FilterChipBar({ children }: PropsWithChildren): ReactNode {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      scrollsToTop={false}
       keyboardShouldPersistTaps="handled"
       style={styles.bar}
       contentContainerStyle={styles.barContent}

@@ -58,7 +58,6 @@ export function BoardContent({
         queryKey={JSON.stringify(query)}
         selection={selection}
         sort={sort}
-
         onSortChange={setSort}
         onReschedule={onReschedule}
       />

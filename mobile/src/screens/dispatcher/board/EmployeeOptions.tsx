@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { describeError } from '../../../api/describe-error';
 import { EmployeeOption, rankByDistance } from '../../../components/tasks/EmployeeOption';
 import { Banner, Column, SearchField, Skeleton, Text } from '../../../components/ui';
+import { matchesSearch } from '../../../format/search';
 import { useNow } from '../../../hooks/use-now';
 import { useListUsersQuery } from '../../../store/users-api';
 
@@ -47,9 +48,8 @@ export function EmployeeOptions({
   const employees = users.filter(isListed);
   if (employees.length === 0) return <Banner severity="info" message={emptyMessage} />;
 
-  const searchTerm = searchText.trim().toLowerCase();
   const matches = rankByDistance(employees, site, now).filter(({ displayName }) =>
-    displayName.toLowerCase().includes(searchTerm),
+    matchesSearch(displayName, searchText),
   );
   return (
     <Column gap="sm">

@@ -1,7 +1,8 @@
 import type { Task } from '@waypost/domain/task';
 import type { TaskFilters, TaskListResponse, TaskSort } from '@waypost/domain/task-list';
 import { useMemo, useState } from 'react';
-import { useListTaskPagesInfiniteQuery } from '../../../store/task-list-api';
+import { useAppDispatch } from '../../../store/hooks';
+import { evictLaterPages, useListTaskPagesInfiniteQuery } from '../../../store/task-list-api';
 
 export interface TaskPages {
   /** The previous query's tasks stay while a new one loads. Undefined when there is nothing to show yet. */
@@ -11,6 +12,7 @@ export interface TaskPages {
   /** True while the user waits for rows, and false during background refetches. */
   isUpdating: boolean;
   loadNextPage: () => void;
+  unloadLaterPages: () => void;
   refreshPages: () => Promise<void>;
 }
 
@@ -21,6 +23,7 @@ function mergePages(pages: TaskListResponse[]): Task[] {
 }
 
 export function useTaskPages(query: TaskFilters & TaskSort): TaskPages {
+  const dispatch = useAppDispatch();
   const { data, currentData, error, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage, refetch } =
     useListTaskPagesInfiniteQuery(query);
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -46,6 +49,7 @@ export function useTaskPages(query: TaskFilters & TaskSort): TaskPages {
     error: isFetching ? undefined : error,
     isUpdating: showsPreviousTasks || isFetchingNextPage || isRefreshing,
     loadNextPage: () => void loadNextPage(),
+    unloadLaterPages: () => void dispatch(evictLaterPages(query)),
     refreshPages,
   };
 }

@@ -93,6 +93,8 @@ export const TaskRow = memo(function TaskRow({
         disabled={isSelecting && isClosed && !isSelected}
         onPress={() => (isSelecting ? onToggle(task) : onOpen(task))}
         onLongPress={isClosed ? undefined : () => onToggle(task)}
+        // Otherwise Android applies the pressed opacity per cell, and scrolled cells show through the title.
+        needsOffscreenAlphaCompositing
         style={[styles.cells, background]}
       >
         <PinnedCell layout={layout} style={background}>

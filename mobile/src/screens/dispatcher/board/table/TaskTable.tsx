@@ -78,6 +78,8 @@ export function TaskTable({
       horizontal
       bounces={false}
       overScrollMode="never"
+      // iOS ignores a tap on the status bar unless exactly one scroll view accepts it.
+      scrollsToTop={false}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={1}
       onScroll={trackScrollOffset}
@@ -90,6 +92,7 @@ export function TaskTable({
           data={pages.tasks}
           keyExtractor={(task) => task.id}
           renderItem={renderRow}
+          onStartReached={pages.unloadLaterPages}
           onEndReached={pages.loadNextPage}
           onEndReachedThreshold={3}
           // Keeping the position would hide a new first row above the top edge.

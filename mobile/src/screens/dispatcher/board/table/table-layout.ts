@@ -13,7 +13,7 @@ const SCROLLING_COLUMNS = [
 
 export type ScrollingColumn = (typeof SCROLLING_COLUMNS)[number]['name'];
 
-const MIN_TITLE_WIDTH = 150;
+const MIN_TITLE_WIDTH = 140;
 /** Shows the assignee, the status and the edge of the next column. The title takes the rest of the screen. */
 const SCROLLING_AREA_WIDTH = 220;
 
@@ -36,14 +36,11 @@ export function useTableLayout(): TableLayout {
       ...column,
       width: Math.round(column.width * scale),
     }));
-    const titleWidth = Math.max(MIN_TITLE_WIDTH, screenWidth - SCROLLING_AREA_WIDTH);
-    const tableWidth = columns.reduce((sum, column) => sum + column.width, titleWidth);
-    return {
-      titleWidth,
-      columns,
-      screenWidth,
-      tableWidth,
-      scrollOffset,
-    };
+    const columnsWidth = columns.reduce((sum, column) => sum + column.width, 0);
+    const minTitleWidth = Math.round(MIN_TITLE_WIDTH * scale);
+    const fitsScreen = minTitleWidth + columnsWidth <= screenWidth;
+    const visibleColumnsWidth = fitsScreen ? columnsWidth : SCROLLING_AREA_WIDTH;
+    const titleWidth = Math.max(minTitleWidth, screenWidth - visibleColumnsWidth);
+    return { titleWidth, columns, screenWidth, tableWidth: titleWidth + columnsWidth, scrollOffset };
   }, [screenWidth, fontScale, scrollOffset]);
 }
