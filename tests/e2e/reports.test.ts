@@ -31,7 +31,8 @@ test('each figure opens exactly the tasks that it counts', async ({ server, team
   const failedTask = await createTestTask(team, { title: 'Locked out', status: 'accepted', ...WINDOW });
   await postComment(team.employee, failedTask, { failedVisitReason: 'no_access' });
   await postReplacement(team.dispatcher, failedTask, { title: 'Second attempt' });
-  const page = await openApp(team.dispatcher);
+  const page = await openReports(openApp, team.dispatcher);
+  await getButton(page, /^Tasks by status/).click();
 
   const expectedTitlesByFigure = {
     'Arrived on time: 50%': ['Punctual'],
@@ -111,5 +112,5 @@ test('shows new work after a return to the tab', async ({ team, openApp }) => {
   await openTab(page, 'Board');
   await createTestTask(team, { status: 'completed' });
   await openTab(page, 'Reports');
-  await expect(getButton(page, 'Completed: 1')).toBeVisible();
+  await expect(getButton(page, 'Tasks by status: 1 in all')).toBeVisible();
 });

@@ -18,7 +18,7 @@ import { TotalHeading } from './TotalHeading';
 
 const VISIBLE_BAR_COUNT = 7;
 const MIN_BAR_HEIGHT = 4;
-const MAX_BAR_HEIGHT = 76;
+const MAX_BAR_HEIGHT = 60;
 
 const UNIT_APPEARANCES = {
   day: { title: 'Completed per day', dateStyle: 'short' },

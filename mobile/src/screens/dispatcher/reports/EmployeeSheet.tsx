@@ -26,7 +26,7 @@ export function EmployeeSheet({ employee, rangeText, onOpenTasks, onClose }: Emp
     >
       <Column>
         <KeyFigures figures={employee} onOpenTasks={openEmployeeTasks} />
-        <StatusCard figures={employee} onOpenTasks={openEmployeeTasks} />
+        <StatusCard isInitiallyExpanded figures={employee} onOpenTasks={openEmployeeTasks} />
       </Column>
     </Sheet>
   );

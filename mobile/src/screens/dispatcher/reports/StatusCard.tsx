@@ -1,9 +1,9 @@
 import type { ReportFigures } from '@waypost/domain/report';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider, Icon, Row, sizes, spacing, Text, Touchable } from '../../../components/ui';
 import { useFormatter } from '../../../hooks/use-formatter';
-import { listProblemCounts, listStatusCounts, type TaskCount, type TaskOpener } from './report-figures';
+import { listOverlappingCounts, listStatusCounts, type TaskCount, type TaskOpener } from './report-figures';
 import { StatusShares } from './StatusShares';
 import { TotalHeading } from './TotalHeading';
 
@@ -34,29 +34,41 @@ function CountGrid({ counts, onOpenTasks }: { counts: TaskCount[]; onOpenTasks: 
   );
 }
 
+interface StatusCardProps {
+  figures: ReportFigures;
+  isInitiallyExpanded?: boolean;
+  onOpenTasks: TaskOpener;
+}
+
 export function StatusCard({
   figures,
+  isInitiallyExpanded = false,
   onOpenTasks,
-}: {
-  figures: ReportFigures;
-  onOpenTasks: TaskOpener;
-}): ReactNode {
+}: StatusCardProps): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const statusCounts = listStatusCounts(figures);
   return (
-    <Card style={styles.card}>
-      <TotalHeading title="Tasks by status" total={figures.taskCount} onPress={() => onOpenTasks({})} />
+    <Card style={isExpanded && styles.expandedCard}>
+      <TotalHeading
+        title="Tasks by status"
+        total={figures.taskCount}
+        isExpanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
       <StatusShares counts={statusCounts} />
-      <View>
-        <CountGrid counts={statusCounts} onOpenTasks={onOpenTasks} />
-        <Divider />
-        <CountGrid counts={listProblemCounts(figures)} onOpenTasks={onOpenTasks} />
-      </View>
+      {isExpanded && (
+        <View>
+          <CountGrid counts={statusCounts} onOpenTasks={onOpenTasks} />
+          <Divider />
+          <CountGrid counts={listOverlappingCounts(figures)} onOpenTasks={onOpenTasks} />
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.sm },
+  expandedCard: { paddingBottom: spacing.sm },
   cell: {
     width: '33.3%',
     minHeight: sizes.touchTarget,

@@ -39,12 +39,14 @@ export function listStatusCounts({ statusCounts, replacedCount }: ReportFigures)
 }
 
 /** These tasks are also counted under their status. */
-export function listProblemCounts({
+export function listOverlappingCounts({
+  taskCount,
   measuredCount,
   onTimeCount,
   failedVisitCount,
 }: ReportFigures): TaskCount[] {
   return [
+    { label: 'All tasks', icon: 'list', color: 'accent', count: taskCount, filters: {} },
     {
       label: 'Arrived late',
       icon: 'alarm',
