@@ -6,7 +6,7 @@ import { getButton, getDialog, getInput, getText } from '../support/browser/prev
 import { createTestTemplate } from '../support/test-forms';
 import { createTestTask, patchTask, postStatus } from '../support/test-tasks';
 
-async function openEditor(openApp, team, task, actionName: string | RegExp = 'Edit') {
+async function openEditor(openApp, team, task, actionName = 'Edit') {
   const page = await openApp(team.dispatcher);
   await openTaskAction(page, task.title, actionName);
   await getInput(page, 'Title').waitFor();
@@ -87,12 +87,11 @@ test('offers a replacement when accepted work gets another assignee', async ({ t
   ]);
 });
 
-test('gives started work to someone else', async ({ team, openApp }) => {
-  const task = await createTestTask(team, { status: 'in_progress' });
-  const page = await openEditor(openApp, team, task, /^Give to someone else/);
-  await getRadio(page, 'Diego Ramos').click();
-  await saveTask(page, 'Replace task');
-  await expect(getButton(page, `Replaced by task #${task.number + 1}`)).toBeVisible();
+test('returns to the Board after saving a duplicate', async ({ team, openApp }) => {
+  const page = await openEditor(openApp, team, await createTestTask(team), 'Duplicate');
+  await getInput(page, 'Title').fill('Repair the second cooler');
+  await saveTask(page);
+  await expect(getButton(page, 'New task')).toBeVisible();
 });
 
 test('duplicates a completed task without its reference', async ({ team, openApp }) => {

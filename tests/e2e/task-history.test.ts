@@ -49,6 +49,15 @@ test('reassigning a declined task removes its notice', async ({ team, openApp })
   await expect(getText(page, 'Declined by Maya Okafor')).toBeHidden();
 });
 
+test('gives started work to someone else as a linked replacement', async ({ team, openApp }) => {
+  const task = await createTestTask(team, { status: 'in_progress' });
+  const page = await openTask(openApp, team, task);
+  await getButton(page, 'Task actions').click();
+  await getButton(page, /^Give to someone else/).click();
+  await assignToDiego(page);
+  await expect(getButton(page, `Replaced by task #${task.number + 1}`)).toBeVisible();
+});
+
 test('cancels a task with a reason', async ({ team, openApp }) => {
   const page = await openTask(openApp, team, await createTestTask(team));
   await getButton(page, 'Task actions').click();

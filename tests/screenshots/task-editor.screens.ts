@@ -103,3 +103,23 @@ test('concurrent edit', async ({ team, openApp }) => {
   await getDialog(page).waitFor();
   await captureScreen(page, 'task-editor-replacement');
 });
+
+test('edit, duplicate and replace a task', async ({ team, openApp }) => {
+  const task = await createTestTask(team, { status: 'accepted' });
+  const page = await openApp(team.dispatcher);
+  await openTaskAction(page, task.title, 'Edit');
+  await getInput(page, 'Title').waitFor();
+  await captureScreen(page, 'task-editor-edit');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Task actions').click();
+  await getButton(page, 'Duplicate').click();
+  await getInput(page, 'Title').waitFor();
+  await captureScreen(page, 'task-editor-duplicate');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Task actions').click();
+  await getButton(page, /^Give to someone else/).click();
+  await getRadio(page, 'Diego Ramos').click();
+  await captureScreen(page, 'task-history-replacement');
+});

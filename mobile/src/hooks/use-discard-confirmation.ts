@@ -1,12 +1,17 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  CommonActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { DISCARD_INPUT_DIALOG, useOverlay } from '../components/ui';
 
-/** Asks before a screen with unsaved input is left. Call `leaveScreen` after saving to go back without asking. */
+/** Asks before a screen with unsaved input is left. After saving, the returned functions leave without asking. */
 export function useDiscardConfirmation(
   hasUnsavedInput: boolean,
   dialog = DISCARD_INPUT_DIALOG,
-): { leaveScreen: () => void } {
+): { leaveScreen: () => void; leaveWithAction: (action: NavigationAction) => void } {
   const navigation = useNavigation();
   const { requestConfirmation } = useOverlay();
   const isSavedRef = useRef(false);
@@ -18,9 +23,13 @@ export function useDiscardConfirmation(
     });
   });
 
-  const leaveScreen = useCallback(() => {
-    isSavedRef.current = true;
-    navigation.goBack();
-  }, [navigation]);
-  return { leaveScreen };
+  const leaveWithAction = useCallback(
+    (action: NavigationAction) => {
+      isSavedRef.current = true;
+      navigation.dispatch(action);
+    },
+    [navigation],
+  );
+  const leaveScreen = useCallback(() => leaveWithAction(CommonActions.goBack()), [leaveWithAction]);
+  return { leaveScreen, leaveWithAction };
 }

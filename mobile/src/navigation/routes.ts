@@ -23,7 +23,7 @@ export type DispatcherTabParams = {
 export type TaskEditorParams =
   | { mode: 'create'; initialFields?: Partial<TaskFields>; isRecurring?: boolean }
   | { mode: 'series'; seriesId: string }
-  | { mode: 'edit' | 'duplicate' | 'replace'; taskId: string };
+  | { mode: 'edit' | 'duplicate'; taskId: string };
 
 export type RootStackParams = {
   EmployeeTabs: NavigatorScreenParams<EmployeeTabParams> | undefined;

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { isClosedStatus } from '@waypost/domain/task-status';
 import { useState, type ReactNode } from 'react';
 import { useFormState, type UseFormReturn } from 'react-hook-form';
@@ -38,11 +39,6 @@ function isTaskClosed(target: EditorTarget): boolean {
   return detail !== null && isClosedStatus(detail.task.status);
 }
 
-function getSaveLabel(target: EditorTarget): string {
-  if (isTaskClosed(target)) return 'Save as a new task';
-  return target.mode === 'replace' ? 'Replace task' : 'Save';
-}
-
 /** A new schedule concerns the series, and a new date only the one visit. */
 function listEditScopes(baseInputs: TaskInputs, inputs: TaskInputs, timezone: string): EditScope[] {
   const changedInputs = pickChangedValues(baseInputs, inputs);
@@ -61,7 +57,7 @@ export function SaveFooter({ form, baseInputs, target }: SaveFooterProps): React
   const { timezone } = useFormatter();
   const { showToast } = useOverlay();
   const { errors, isDirty } = useFormState({ control: form.control });
-  const { leaveScreen } = useDiscardConfirmation(isDirty);
+  const { leaveScreen, leaveWithAction } = useDiscardConfirmation(isDirty);
   const saveInputs = useTaskSaving(target, baseInputs);
   const [offeredScopes, setOfferedScopes] = useState<EditScope[] | null>(null);
   const [isSaved, setIsSaved] = useState(false);
@@ -78,7 +74,10 @@ export function SaveFooter({ form, baseInputs, target }: SaveFooterProps): React
     if (successMessage === null) return;
     setIsSaved(true);
     showToast(successMessage);
-    leaveScreen();
+    // Going back from a duplicate would show its source, which is easily mistaken for the new task.
+    if (target.mode === 'duplicate')
+      leaveWithAction(StackActions.popTo('DispatcherTabs', { screen: 'Board' }));
+    else leaveScreen();
   }
   const saving = useAsyncAction((scope?: EditScope) =>
     form.handleSubmit((inputs) => saveValidInputs(inputs, scope))(),
@@ -91,7 +90,11 @@ export function SaveFooter({ form, baseInputs, target }: SaveFooterProps): React
       <ConcurrentChanges target={target} isHidden={isBusy} />
       {invalidNouns.length > 0 && <ErrorText message={`Check the ${formatList(invalidNouns)}.`} />}
       <ErrorText message={saving.errorMessage && `Not saved. ${saving.errorMessage}`} />
-      <Button label={getSaveLabel(target)} isLoading={isBusy} onPress={saving.run} />
+      <Button
+        label={isTaskClosed(target) ? 'Save as a new task' : 'Save'}
+        isLoading={isBusy}
+        onPress={saving.run}
+      />
       {offeredScopes && (
         <ActionSheet
           title="Save the changes to…"

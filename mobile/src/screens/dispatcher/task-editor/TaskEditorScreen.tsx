@@ -15,7 +15,6 @@ const TITLES: Record<EditorTarget['mode'], string> = {
   create: 'New task',
   edit: 'Edit task',
   duplicate: 'Duplicate task',
-  replace: 'Replacement task',
   series: 'Edit recurring visit',
 };
 
@@ -23,13 +22,6 @@ function TaskEditor({ target }: { target: EditorTarget }): ReactNode {
   const { form, baseInputs } = useTaskForm(target);
   return (
     <ScrollContent footer={<SaveFooter form={form} baseInputs={baseInputs} target={target} />}>
-      {target.mode === 'replace' && (
-        <Banner
-          severity="info"
-          icon="swap-horizontal"
-          message={`Task #${target.detail.task.number} will be cancelled and linked to this one. Choose who takes over.`}
-        />
-      )}
       {target.mode === 'series' && (
         <Banner
           severity="info"

@@ -10,13 +10,12 @@ import { buildDefaultWindow, convertToTaskInputs, type TaskInputs } from './task
 export type EditorTarget =
   | Extract<TaskEditorParams, { mode: 'create' }>
   | { mode: 'duplicate'; detail: TaskDetail }
-  | { mode: 'replace'; detail: TaskDetail }
   | { mode: 'edit'; detail: TaskDetail; series?: Series }
   | { mode: 'series'; series: Series };
 
 /** The task that saving changes. A duplicate leaves its source alone. */
 export function getEditedDetail(target: EditorTarget): TaskDetail | null {
-  return target.mode === 'edit' || target.mode === 'replace' ? target.detail : null;
+  return target.mode === 'edit' ? target.detail : null;
 }
 
 export function getEditedSeries(target: EditorTarget): Series | undefined {
@@ -36,8 +35,6 @@ export function buildBaseInputs(target: EditorTarget, openedAt: Date, timezone: 
       const window = new Date(task.windowStart) < openedAt ? buildDefaultWindow(openedAt) : null;
       return convertToTaskInputs({ ...task, ...window, reference: null });
     }
-    case 'replace':
-      return convertToTaskInputs({ ...target.detail.task, assigneeId: null });
     case 'edit':
       return convertToTaskInputs(target.detail.task, target.series);
     case 'series': {

@@ -86,6 +86,6 @@ export function useTaskSaving(target: EditorTarget, baseInputs: TaskInputs): Sav
     if (series && (!task || scope === 'following')) return editSeries(series, task, inputs);
     if (!task) return createTaskOrSeries(inputs);
     if (isClosedStatus(task.status)) return createTask(inputs);
-    return target.mode === 'replace' ? replaceTask(task, inputs) : editTask(task, inputs);
+    return editTask(task, inputs);
   };
 }

@@ -1,3 +1,4 @@
+import type { Task } from '@waypost/domain/task';
 import type { TaskDetail } from '@waypost/domain/task-responses';
 import { useState, type ReactNode } from 'react';
 import { StackHeader } from '../../../components/layout/ScreenHeaders';
@@ -24,7 +25,14 @@ import { getPrimaryAction, listTaskActions } from './task-actions';
 import { TaskDetails } from './TaskDetails';
 import { TaskNotices } from './TaskNotices';
 import { TaskSummary } from './TaskSummary';
-import { useTaskActions, type TaskSheetName } from './use-task-actions';
+import { useTaskActions, type TaskActions, type TaskSheetName } from './use-task-actions';
+
+function PrimaryButton({ task, actions }: { task: Task; actions: TaskActions }): ReactNode {
+  const actionName = getPrimaryAction(task);
+  if (actionName === 'shareProof') return <ShareProofButton variant="primary" task={task} />;
+  const { title, icon, onPress } = actions[actionName];
+  return <Button label={title} icon={icon} onPress={onPress} />;
+}
 
 interface TaskHistoryProps {
   detail: TaskDetail;
@@ -42,7 +50,6 @@ function TaskHistory({ detail, openSheet, onSheetChange, onRefresh }: TaskHistor
     }),
   });
   const actions = useTaskActions(task, assigneeName, onSheetChange);
-  const primaryAction = actions[getPrimaryAction(task)];
   const closeSheet = (): void => onSheetChange(null);
   const sheetProps = { tasks: [task], onDone: closeSheet, onClose: closeSheet };
 
@@ -50,9 +57,7 @@ function TaskHistory({ detail, openSheet, onSheetChange, onRefresh }: TaskHistor
     <>
       <ScrollContent
         refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-        footer={
-          <Button label={primaryAction.title} icon={primaryAction.icon} onPress={primaryAction.onPress} />
-        }
+        footer={<PrimaryButton task={task} actions={actions} />}
       >
         <TaskSummary task={task} />
         <TaskNotices detail={detail} />
@@ -91,7 +96,7 @@ export function TaskHistoryScreen({ route }: ScreenProps<'TaskHistory'>): ReactN
         actions={
           task && (
             <>
-              <ShareProofButton task={task} />
+              {getPrimaryAction(task) !== 'shareProof' && <ShareProofButton variant="header" task={task} />}
               <IconButton
                 variant="header"
                 icon="ellipsis-horizontal"

@@ -16,7 +16,9 @@ test.each([
   ['message', { status: 'accepted' }],
   ['review', { status: 'in_progress', checkInState: 'pending' }],
   ['reschedule', { status: 'in_progress', failedVisitAt: '2027-01-08T10:00:00.000Z' }],
-  ['duplicate', { status: 'completed' }],
+  ['shareProof', { status: 'completed', checkInState: 'confirmed' }],
+  ['duplicate', { status: 'completed', checkInState: 'rejected' }],
+  ['duplicate', { status: 'cancelled' }],
   ['openReplacement', { status: 'cancelled', replacedByTaskId: 'next' }],
 ])('the primary action is %s for %j', (action, fields) => {
   expect(getPrimaryAction({ ...TASK, ...fields })).toBe(action);

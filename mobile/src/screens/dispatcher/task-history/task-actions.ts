@@ -34,9 +34,10 @@ export function listTaskActions(task: Task): TaskActionName[] {
 }
 
 /** What the task most likely needs from a dispatcher next. */
-export function getPrimaryAction(task: Task): TaskActionName {
+export function getPrimaryAction(task: Task): TaskActionName | 'shareProof' {
   if (task.checkInState === 'pending') return 'review';
   if (task.replacedByTaskId) return 'openReplacement';
+  if (task.status === 'completed' && task.checkInState === 'confirmed') return 'shareProof';
   if (isClosedStatus(task.status)) return 'duplicate';
   if (task.status === 'draft' || task.status === 'declined') return 'assign';
   if (task.failedVisitAt) return 'reschedule';

@@ -46,7 +46,7 @@ export function useTaskActions(
       title: 'Give to someone else',
       subtitle: 'Cancels this task and creates a replacement',
       icon: 'swap-horizontal',
-      onPress: () => navigation.navigate('TaskEditor', { mode: 'replace', taskId }),
+      onPress: () => openSheet('assign'),
     },
     reschedule: { title: 'Reschedule', icon: 'calendar', onPress: () => openSheet('reschedule') },
     message: {

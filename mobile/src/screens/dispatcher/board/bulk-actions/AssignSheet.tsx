@@ -16,6 +16,8 @@ import {
 export function AssignSheet({ tasks, ...callbacks }: SelectionSheetProps): ReactNode {
   const [assignee, setAssignee] = useState<User | null>(null);
   const replacedCount = tasks.filter((task) => isReplacedByAssignment(task, assignee?.id ?? null)).length;
+  const hasAllTasks = (user: User): boolean =>
+    tasks.every(({ assigneeId, status }) => assigneeId === user.id && status !== 'declined');
 
   return (
     <BulkActionSheet
@@ -32,9 +34,9 @@ export function AssignSheet({ tasks, ...callbacks }: SelectionSheetProps): React
         />
       )}
       <EmployeeOptions
-        isListed={isAssignable}
+        isListed={(user) => isAssignable(user) && !hasAllTasks(user)}
         site={tasks.length === 1 ? tasks[0] : undefined}
-        emptyMessage="There are no active employees. An admin can invite them from Team."
+        emptyMessage="Nobody can take this on. An admin can invite employees from Team."
         selectedId={assignee?.id}
         onSelect={setAssignee}
       />
