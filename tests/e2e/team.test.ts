@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { requireSuccess } from '../support/api-client';
 import { test } from '../support/browser/browser-test';
 import {
   getButton,
@@ -80,6 +81,17 @@ test('a new role reaches a signed-in employee without a restart', async ({ team,
 
   await openTab(employeePage, 'Team');
   await expect(getButton(employeePage, 'Maya Okafor (you), Dispatcher and admin, Active')).toBeVisible();
+});
+
+test('correcting a name keeps a role that was changed meanwhile', async ({ team, openApp }) => {
+  const page = await openMember(openApp, team.admin, 'Sam Rivera');
+  await getButton(page, 'Edit').click();
+  await getInput(page, 'Name').fill('Samuel Rivera');
+  await requireSuccess(team.admin.api.patch(`/users/${team.dispatcher.id}`, { role: 'employee' }));
+  await getButton(page, 'Save').click();
+  await getText(page, 'Changes saved').waitFor();
+  const { users } = await requireSuccess(team.admin.api.get('/users'));
+  expect(users).toContainEqual(expect.objectContaining({ displayName: 'Samuel Rivera', role: 'employee' }));
 });
 
 test('an admin who steps down loses the Team tab', async ({ team, openApp }) => {

@@ -1,6 +1,6 @@
 import { MAX_EMAIL_LENGTH, MAX_NAME_LENGTH } from '@waypost/domain/limits';
 import { userSchema, type Role, type TeamMember } from '@waypost/domain/user';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useForm, type Control, type Resolver } from 'react-hook-form';
 import type { z } from 'zod';
 import { describeError } from '../../../api/describe-error';
@@ -16,6 +16,7 @@ import {
   SwitchRow,
   type SheetProps,
 } from '../../../components/ui';
+import { pickChangedValues } from '../../../forms/changed-values';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { ROLE_LABELS } from './member-state';
 import { OpenTasksBanner } from './OpenTasksBanner';
@@ -70,7 +71,7 @@ interface MemberFormSheetProps extends Pick<SheetProps, 'title' | 'subtitle' | '
   isLastAdmin?: boolean;
   submitLabel: string;
   /** When this rejects, the sheet shows why and keeps the input. */
-  onSubmit: (inputs: MemberInputs) => Promise<void>;
+  onSubmit: (inputs: MemberInputs, changedInputs: Partial<MemberInputs>) => Promise<void>;
 }
 
 export function MemberFormSheet({
@@ -81,14 +82,15 @@ export function MemberFormSheet({
   ...sheetProps
 }: MemberFormSheetProps): ReactNode {
   const { displayName, email, role, isAdmin } = member ?? EMPTY_INPUTS;
+  const [defaultValues] = useState({ displayName, email, role, isAdmin });
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
-    defaultValues: { displayName, email, role, isAdmin },
+    defaultValues,
     resolver: resolveMemberInputs,
   });
 
   const submission = useAsyncAction(async (inputs: MemberInputs) => {
     try {
-      await onSubmit(inputs);
+      await onSubmit(inputs, pickChangedValues(defaultValues, inputs));
     } catch (error) {
       if (getErrorCode(error) !== 'email_in_use') throw error;
       setError('email', { message: describeError(error) }, { shouldFocus: true });

@@ -59,10 +59,11 @@ export function MemberSheet({ member, isLastAdmin, onClose }: MemberSheetProps):
   const [openSheet, setOpenSheet] = useState<'edit' | 'deactivate' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  async function saveMember(inputs: MemberInputs): Promise<void> {
+  /** Sends only `changedInputs`, so that it does not undo another admin's concurrent edit. */
+  async function saveMember(inputs: MemberInputs, changedInputs: Partial<MemberInputs>): Promise<void> {
     const isSteppingDown = id === userId && !inputs.isAdmin;
     if (isSteppingDown && !(await requestConfirmation(STEP_DOWN_DIALOG))) return;
-    await updateUser({ id, ...inputs }).unwrap();
+    await updateUser({ id, ...changedInputs }).unwrap();
     showToast('Changes saved');
     closeSheet();
   }
