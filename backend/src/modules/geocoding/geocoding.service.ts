@@ -5,6 +5,7 @@ import { isHighConfidence, isSameSite } from './confidence';
 import { searchLocalities } from './locality-search';
 import { rankCandidates } from './ranking';
 import { mergeSavedAddresses } from './saved-address-search';
+import { buildAddressKey } from './saved-addresses.queries';
 import { searchStreets } from './street-search';
 import { parseCoordinates } from './text/coordinates';
 import { tokenizeText, tokenizeWithoutUnits } from './text/tokens';
@@ -38,7 +39,11 @@ async function searchPublicData(
 function removeDuplicates(results: GeocodeResult[]): GeocodeResult[] {
   return results.filter(
     (result, index) =>
-      index === results.findIndex((other) => other.label === result.label && isSameSite(other, result)),
+      index ===
+      results.findIndex(
+        (other) =>
+          isSameSite(other, result) && buildAddressKey(other.label) === buildAddressKey(result.label),
+      ),
   );
 }
 
