@@ -53,7 +53,12 @@ export const formTemplateSchema = templateContentSchema.extend({
 export type FormTemplate = z.infer<typeof formTemplateSchema>;
 
 export const templateRequestSchema = templateContentSchema.extend({ clientId: idSchema.optional() });
-export type TemplateRequest = z.infer<typeof templateRequestSchema>;
+
+export const templateUpdateRequestSchema = templateRequestSchema.extend({
+  /** The version that was edited. Without it, the request replaces whichever version is current. */
+  versionId: idSchema.optional(),
+});
+export type TemplateUpdateRequest = z.infer<typeof templateUpdateRequestSchema>;
 
 export const templateResponseSchema = z.object({ template: formTemplateSchema });
 export type TemplateResponse = z.infer<typeof templateResponseSchema>;

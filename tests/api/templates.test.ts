@@ -71,6 +71,22 @@ describe('editing', () => {
     ]);
   });
 
+  test('returns 409 when versionId is stale', async ({ team }) => {
+    const template = await createTestTemplate(team.admin);
+    await requireSuccess(putTemplate(team.admin, template, { name: 'Visit notes' }));
+    expect(await putTemplate(team.admin, template, { versionId: template.versionId })).toMatchObject(
+      buildErrorResponse(409, 'version_conflict'),
+    );
+  });
+
+  test('accepts one of several concurrent edits of a version', async ({ team }) => {
+    const template = await createTestTemplate(team.admin);
+    const responses = await Promise.all(
+      Array.from({ length: 4 }, () => putTemplate(team.admin, template, { versionId: template.versionId })),
+    );
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409]);
+  });
+
   test('leaves an existing task its version', async ({ team }) => {
     const { task, template } = await createTestTaskWithForm(team);
     await requireSuccess(putTemplate(team.admin, template, { fields: [NOTES_FIELD] }));

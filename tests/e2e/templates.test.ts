@@ -10,7 +10,7 @@ import {
   openTab,
   updateDeviceSettings,
 } from '../support/browser/preview-page';
-import { createTestTemplate, SERVICE_REPORT_FIELDS } from '../support/test-forms';
+import { createTestTemplate, putTemplate, SERVICE_REPORT_FIELDS } from '../support/test-forms';
 
 async function fetchTemplates({ admin }) {
   return (await requireSuccess(admin.api.get('/templates'))).templates;
@@ -124,6 +124,19 @@ test('a save that fails offline keeps the input for the next attempt', async ({ 
 
   await updateDeviceSettings(page, { isOffline: false });
   await saveTemplate(page);
+  expect(await fetchTemplates(team)).toMatchObject([{ name: 'Repair report' }]);
+});
+
+test("saving over another admin's newer version asks first", async ({ team, openApp }) => {
+  const page = await chooseTemplateAction(team, openApp, 'Edit');
+  await getInput(page, 'Name').fill('Repair report');
+  const [template] = await fetchTemplates(team);
+  await requireSuccess(putTemplate(team.admin, template, { name: 'Visit notes' }));
+
+  await getButton(page, 'Save').click();
+  await getButton(getDialog(page), 'Replace it').click();
+
+  await getText(page, 'Template saved').waitFor();
   expect(await fetchTemplates(team)).toMatchObject([{ name: 'Repair report' }]);
 });
 

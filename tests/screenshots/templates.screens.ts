@@ -7,7 +7,7 @@ import {
   updateDeviceSettings,
 } from '../support/browser/preview-page';
 import { captureScreen, test } from '../support/browser/screenshot-test';
-import { createTestTemplate, LONG_TEXT_TEMPLATE } from '../support/test-forms';
+import { createTestTemplate, LONG_TEXT_TEMPLATE, putTemplate } from '../support/test-forms';
 
 test('templates', async ({ demo, openApp }) => {
   const page = await openApp(demo.alex);
@@ -50,7 +50,7 @@ test('templates offline and empty', async ({ team, openApp }) => {
 });
 
 test('template with long text that fails to save', async ({ team, openApp }) => {
-  await createTestTemplate(team.admin, LONG_TEXT_TEMPLATE);
+  const template = await createTestTemplate(team.admin, LONG_TEXT_TEMPLATE);
   const page = await openApp(team.admin);
   await openTab(page, 'Templates');
   await getText(page, LONG_TEXT_TEMPLATE.name).click();
@@ -58,4 +58,10 @@ test('template with long text that fails to save', async ({ team, openApp }) => 
   await getButton(page, 'Save').click();
   await getText(page, 'Not saved').waitFor();
   await captureScreen(page, 'template-editor-not-saved');
+
+  await putTemplate(team.admin, template, { name: 'Visit notes' });
+  await updateDeviceSettings(page, { isOffline: false });
+  await getButton(page, 'Save').click();
+  await getDialog(page).waitFor();
+  await captureScreen(page, 'template-editor-conflict');
 });

@@ -1,8 +1,8 @@
 import type {
   FormTemplate,
   TemplateListResponse,
-  TemplateRequest,
   TemplateResponse,
+  TemplateUpdateRequest,
 } from '@waypost/domain/form-template';
 import { serverApi } from './server-api';
 
@@ -13,7 +13,7 @@ const templatesApi = serverApi.injectEndpoints({
       transformResponse: (response: TemplateListResponse) => response.templates,
       providesTags: ['Templates'],
     }),
-    saveTemplate: build.mutation<TemplateResponse, TemplateRequest & { templateId?: string }>({
+    saveTemplate: build.mutation<TemplateResponse, TemplateUpdateRequest & { templateId?: string }>({
       query: ({ templateId, ...data }) =>
         templateId
           ? { method: 'PUT', url: `/templates/${templateId}`, data }

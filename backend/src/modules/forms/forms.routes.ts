@@ -4,6 +4,7 @@ import {
   templateListResponseSchema,
   templateRequestSchema,
   templateResponseSchema,
+  templateUpdateRequestSchema,
 } from '@waypost/domain/form-template';
 import { idParamsSchema } from '@waypost/domain/primitives';
 import { defineRoute, type Route } from '../../http/route';
@@ -39,7 +40,7 @@ export const formRoutes: Route[] = [
     summary: 'Save a new version of a form template',
     access: 'admin',
     params: idParamsSchema,
-    body: templateRequestSchema,
+    body: templateUpdateRequestSchema,
     response: templateResponseSchema,
     handle: (context, { params, body }) =>
       runIdempotently(context, body.clientId ?? randomUUID(), (transaction) =>

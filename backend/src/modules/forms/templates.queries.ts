@@ -36,6 +36,13 @@ export function listTemplateVersions(
   );
 }
 
+export async function lockTemplate({ database, company }: CompanyScope, templateId: string): Promise<void> {
+  await database.query('SELECT FROM form_templates WHERE company_id = $1 AND id = $2 FOR NO KEY UPDATE', [
+    company.id,
+    templateId,
+  ]);
+}
+
 export function insertTemplate({ database, company }: CompanyScope): Promise<{ id: string }> {
   return queryRow(database, 'INSERT INTO form_templates (company_id) VALUES ($1) RETURNING id', [company.id]);
 }

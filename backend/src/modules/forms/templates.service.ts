@@ -1,11 +1,12 @@
-import { createNotFoundError } from '@waypost/domain/errors';
-import type { TemplateContent, TemplateResponse } from '@waypost/domain/form-template';
+import { ApiError, createNotFoundError } from '@waypost/domain/errors';
+import type { TemplateContent, TemplateResponse, TemplateUpdateRequest } from '@waypost/domain/form-template';
 import type { UserContext } from '../../context';
 import type { CompanyScope } from '../../database/database';
 import {
   insertTemplate,
   insertTemplateVersion,
   listCurrentTemplates,
+  lockTemplate,
   markTemplateArchived,
 } from './templates.queries';
 
@@ -21,10 +22,13 @@ export async function createTemplate(
 export async function updateTemplate(
   transaction: CompanyScope,
   templateId: string,
-  content: TemplateContent,
+  { versionId, ...content }: TemplateUpdateRequest,
 ): Promise<TemplateResponse> {
+  await lockTemplate(transaction, templateId);
   const [template] = await listCurrentTemplates(transaction, [templateId]);
   if (!template) throw createNotFoundError('Template', templateId);
+  if (versionId !== undefined && versionId !== template.versionId)
+    throw new ApiError('version_conflict', `versionId must be ${template.versionId}, received ${versionId}`);
   return { template: await insertTemplateVersion(transaction, templateId, content) };
 }
 

@@ -13,14 +13,14 @@ import {
   useOverlay,
 } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/use-async-action';
-import { useClientId } from '../../../hooks/use-client-id';
 import { useDiscardConfirmation } from '../../../hooks/use-discard-confirmation';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useListTemplatesQuery, useSaveTemplateMutation } from '../../../store/templates-api';
+import { useListTemplatesQuery } from '../../../store/templates-api';
 import { describeFields } from './field-appearance';
 import { FieldList } from './FieldList';
 import { resolveTemplateInputs } from './template-inputs';
 import { TemplatePreviewSheet } from './TemplatePreviewSheet';
+import { useTemplateSaving } from './use-template-saving';
 
 function buildInitialContent(source: TemplateContent | undefined, isDuplicate: boolean): TemplateContent {
   if (!source) return { name: '', fields: [] };
@@ -31,10 +31,11 @@ function buildInitialContent(source: TemplateContent | undefined, isDuplicate: b
 }
 
 export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>): ReactNode {
-  const { templateId: sourceId, isDuplicate = false } = route.params ?? {};
-  const templateId = isDuplicate ? undefined : sourceId;
+  const { templateId, isDuplicate = false } = route.params ?? {};
   // The Templates tab, which opens this screen, has loaded the list.
-  const source = useListTemplatesQuery().data?.find(({ id }) => id === sourceId);
+  const source = useListTemplatesQuery().data?.find(({ id }) => id === templateId);
+  // Read once, so that a refetch does not hide another admin's save.
+  const [editedTemplate] = useState(isDuplicate ? undefined : source);
   const { control, formState, getValues, handleSubmit } = useForm({
     defaultValues: buildInitialContent(source, isDuplicate),
     resolver: resolveTemplateInputs,
@@ -44,11 +45,10 @@ export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>): 
 
   const { showToast } = useOverlay();
   const { leaveScreen } = useDiscardConfirmation(formState.isDirty);
-  const addClientId = useClientId();
-  const [sendTemplate] = useSaveTemplateMutation();
-  const saveTemplate = useAsyncAction(
+  const saveTemplate = useTemplateSaving(editedTemplate);
+  const submission = useAsyncAction(
     handleSubmit(async (content) => {
-      await sendTemplate(addClientId({ ...content, templateId })).unwrap();
+      if (!(await saveTemplate(content))) return;
       showToast('Template saved');
       leaveScreen();
     }),
@@ -58,14 +58,14 @@ export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>): 
   return (
     <Screen>
       <StackHeader
-        title={templateId ? 'Edit template' : 'New template'}
+        title={editedTemplate ? 'Edit template' : 'New template'}
         subtitle={hasFields ? describeFields(fields.value) : 'No fields yet'}
       />
       <ScrollContent
         footer={
           <>
-            {saveTemplate.errorMessage && (
-              <Banner severity="error" title="Not saved" message={saveTemplate.errorMessage} />
+            {submission.errorMessage && (
+              <Banner severity="error" title="Not saved" message={submission.errorMessage} />
             )}
             <Row>
               {hasFields && (
@@ -76,7 +76,7 @@ export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>): 
                   onPress={() => setIsPreviewOpen(true)}
                 />
               )}
-              <Button flex label="Save" isLoading={saveTemplate.isRunning} onPress={saveTemplate.run} />
+              <Button flex label="Save" isLoading={submission.isRunning} onPress={submission.run} />
             </Row>
           </>
         }
@@ -89,7 +89,7 @@ export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>): 
           maxLength={MAX_NAME_LENGTH}
         />
         <FieldList fields={fields.value} error={fieldState.error?.message} onChange={fields.onChange} />
-        {templateId && (
+        {editedTemplate && (
           <Banner
             severity="info"
             message="Changes apply to new tasks. Existing tasks keep the form they were given."
