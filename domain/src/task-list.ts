@@ -42,7 +42,10 @@ const taskFiltersSchema = z
     seriesId: idSchema,
     attention: z.enum(ATTENTION_REASONS),
     outcome: taskOutcomeSchema,
-    /** Each word must occur in the number, title, clientName, address or reference. */
+    /**
+     * Each word must occur in the number, title, clientName, address or reference. One or two ASCII letters
+     * or digits match only at the start of a word.
+     */
     search: createTextSchema(MAX_NAME_LENGTH),
   })
   .partial();

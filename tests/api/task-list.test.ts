@@ -105,6 +105,9 @@ describe('search', () => {
     'иванов',
     'hauptstrasse',
     'po-88',
+    'MU',
+    '88',
+    'ан',
     '1002',
     '#1002',
     'muller reparer',
@@ -116,6 +119,11 @@ describe('search', () => {
     await createTestTask(team);
     await createTestTask(team, fields);
     expect(await fetchTitles(team, { search })).toEqual([fields.title]);
+  });
+
+  test('does not match two letters inside a word', async ({ team }) => {
+    await createTestTask(team, fields);
+    expect(await fetchTitles(team, { search: 'll' })).toEqual([]);
   });
 
   test('requires every word', async ({ team }) => {

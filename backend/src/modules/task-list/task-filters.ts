@@ -3,6 +3,10 @@ import type { AttentionReason, TaskFilters, TaskOutcome } from '@waypost/domain/
 import { getEndOfDate, getStartOfDate } from '@waypost/domain/time';
 import type { QueryParameters } from './query-parameters';
 
+const SHORT_WORD_PATTERN = /^[a-z\d]{1,2}$/i;
+/** The space and ASCII punctuation, as a PostgreSQL regular expression. */
+const ASCII_SEPARATOR_CLASS = '[ -/:-@[-`{-~]';
+
 const IS_NOT_CLOSED = `status IN ('draft', 'assigned', 'accepted', 'declined', 'in_progress')`;
 
 // A confirmed check-in is final, so the latest check-in is also the first confirmed one.
@@ -38,8 +42,12 @@ function buildAttentionCondition(reason: AttentionReason, now: string, parameter
   }
 }
 
-/** Escapes after normalising, because normalisation turns characters such as ％ into LIKE wildcards. */
 function buildSearchCondition(word: string, parameters: QueryParameters): string {
+  // Such a word has a trigram only with the separator before it. Without one, every task would be read.
+  if (SHORT_WORD_PATTERN.test(word)) {
+    return `search_text ~ ${parameters.addValue(ASCII_SEPARATOR_CLASS + word.toLowerCase())}`;
+  }
+  // Escape after normalising, because normalisation turns characters such as ％ into LIKE wildcards.
   const normalizedWord = `normalize_search_text(${parameters.addValue(word)})`;
   return String.raw`search_text LIKE '%' || regexp_replace(${normalizedWord}, '[\\%_]', '\\\&', 'g') || '%'`;
 }
