@@ -114,12 +114,11 @@ export function isPositionSuggestible(fixAt: string | null, now: Date | string):
 
 /** Nearest first, without the employees whose position is too old. */
 export function suggestAssignees(
-  employees: TrackedUser[],
+  positions: Position[],
   site: Point,
   now: Date | string,
 ): AssigneeSuggestion[] {
-  return employees
-    .flatMap((employee) => getLastPosition(employee) ?? [])
+  return positions
     .filter((position) => isPositionSuggestible(position.at, now))
     .map((position) => ({ userId: position.userId, distanceM: calculateDistanceM(position, site) }))
     .sort((first, second) => first.distanceM - second.distanceM);

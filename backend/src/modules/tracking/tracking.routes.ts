@@ -11,7 +11,7 @@ import {
 import { userResponseSchema } from '@waypost/domain/user';
 import { defineRoute, type Route } from '../../http/route';
 import { runIdempotently } from '../../middleware/idempotency';
-import { listTeamMembers } from '../users/users.queries';
+import { listActiveEmployeePositions } from '../../realtime/positions.queries';
 import { getUser } from '../users/users.service';
 import { recordFixes } from './fixes.service';
 import { changeShift } from './shifts.service';
@@ -57,9 +57,8 @@ export const trackingRoutes: Route[] = [
     query: suggestionQuerySchema,
     response: suggestionsResponseSchema,
     async handle(context, { query }) {
-      const users = await listTeamMembers(context);
-      const employees = users.filter((user) => user.role === 'employee' && user.active);
-      return { suggestions: suggestAssignees(employees, query, context.now) };
+      const positions = await listActiveEmployeePositions(context);
+      return { suggestions: suggestAssignees(positions, query, context.now) };
     },
   }),
 ];
