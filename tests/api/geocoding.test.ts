@@ -28,6 +28,7 @@ const ADDRESSES = {
   otherLandstrasse: buildAddress('30', 'Landstrasse', TRIESENBERG),
   bergstrasse: buildAddress('7', 'Bergstrasse', TRIESENBERG, 500),
   tverskaya: buildAddress('7', 'Тверская улица', { city: 'Москва', lat: 55.76, lng: 37.61 }),
+  tverskayaAnnex: buildAddress('7 к2', 'Тверская улица', { city: 'Москва', lat: 55.76, lng: 37.61 }, 300),
   isiklar: buildAddress('12', 'Işıklar Caddesi', { city: 'İzmir', lat: 38.42, lng: 27.14 }),
   eglise: buildAddress('3 bis', "Rue de l'Église", { city: 'Lyon', lat: 45.76, lng: 4.83 }),
   downing: buildAddress('10', 'Downing Street', {
@@ -67,12 +68,16 @@ describe('imported addresses', () => {
     ['4900 Mac Arthur Blvd', 'macArthur'],
     ['Stadtle 5', 'staedtle'],
     ['Staedtle 5, 9490 Vaduz', 'staedtle'],
+    ['Städtle 5, FL-9490 Vaduz', 'staedtle'],
     ['Landstraße 30, Vaduz', 'landstrasse'],
     ['Landstrase 30 Vaduz', 'landstrasse'],
     ['Landstr. 30 B, Vaduz', 'landstrasseAnnex'],
     ['Landstrasse 30, 9497 Triesenberg', 'otherLandstrasse'],
     ['г. Москва, ул. Тверская, д. 7, кв. 15', 'tverskaya'],
     ['ТВРЕСКАЯ УЛ 7', 'tverskaya'],
+    ['Тверская 7, корп. 2', 'tverskayaAnnex'],
+    ['Тверская 7к2', 'tverskayaAnnex'],
+    ['Işıklar Cd. No:12 K:2 D:3', 'isiklar'],
     ['ISIKLAR CAD. NO: 12, IZMIR', 'isiklar'],
     ['3bis rue de l’eglise, Lyon', 'eglise'],
     ['10 Downing St, London SW1A2AA', 'downing'],
@@ -175,6 +180,12 @@ describe("the company's earlier addresses", () => {
       matchLevel: 'site',
       isHighConfidence: true,
     });
+  });
+
+  test('lists an imported address once when it was saved in another spelling', async ({ team }) => {
+    const address = '900 Shepherd St NW, Washington, DC 20005';
+    await createTestTask(team, { address, lat: WASHINGTON.lat, lng: WASHINGTON.lng });
+    expect(await fetchGeocodeResults(team.dispatcher, address)).toMatchObject([{ label: address }]);
   });
 
   test('suggests one as it is typed, without high confidence', async ({ team }) => {

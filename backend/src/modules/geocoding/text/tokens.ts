@@ -30,11 +30,17 @@ const WORD_PATTERN = /\d+(?:[/-]\d+)+[a-z]?\b|[a-z0-9]+/g;
 const JOINED_TYPE_PATTERN = new RegExp(`(?<=[a-z]{2})(${JOINED_STREET_TYPES.join('|')})\\b`, 'g');
 // "House", "town" and "number" markers, which would transliterate to the street names D, G and N.
 const MARKER_PATTERN = /(?<!\p{L})(?:(?:дом|д)\.? ?(?=\d)|г\.)|№|n[°º]/giu;
+// The "FL-" of "FL-9490 Vaduz".
+const POSTCODE_COUNTRY_PATTERN = /\b(?:[abdfil]|ch|fl|nl)-(?=\d{4,5}\b)/g;
+// Makes "12, корпус 2" equal to the house number "12к2".
+const BUILDING_SUFFIX_PATTERN = /(?<=\d),? k(?:orp(?:us)?)?\.? ?(?=\d{1,2}\b)/g;
 const UNIT_PATTERNS = [
   /\b\d{1,2}(?:st|nd|rd|th|e|\.) ?(?:floor|fl|stock|og|etage)\b/g,
   new RegExp(`\\b(?:${UNIT_WORDS.join('|')})\\b[ .:#]*(?:[a-z]?-?\\d[a-z0-9-]*|[a-z])\\b`, 'g'),
   // More digits would be a postcode of Florida or Liechtenstein.
   /\bfl\.? \d{1,2}\b/g,
+  // The Turkish "K:2 D:3" is floor 2, flat 3.
+  /\b[dk] ?: ?\d+/g,
   // Without an earlier number, "#12" is the house number.
   /(?<=\d.*)# ?[a-z0-9-]+/g,
 ];
@@ -49,6 +55,8 @@ function normalizeText(text: string): string {
     .replace(/\b(north|south)[ -](east|west)\b/g, '$1$2')
     .replace(/\b(?:no|nr)[ .:]*(?=\d)/g, '')
     .replace(/\b(\d{5})-\d{4}\b/g, '$1')
+    .replace(POSTCODE_COUNTRY_PATTERN, '')
+    .replace(BUILDING_SUFFIX_PATTERN, 'k')
     .replace(/([a-z]{3})(\d)/g, '$1 $2');
 }
 
