@@ -11,7 +11,7 @@ function describeIssue(issue: z.core.$ZodIssue, inputName: string): ValidationIs
   return { path: issue.path.join('.') || inputName, message: issue.message + receivedSuffix };
 }
 
-/** zod checks every item before an array's length, and 1 MB of `{}` items yields over a million issues. */
+/** zod builds an issue for every missing member, and 1 MB of `{}` in nested arrays has a million of them. */
 function assertValueCountWithinLimit(input: unknown, inputName: string): void {
   const values = [input];
   for (const value of values) {

@@ -9,7 +9,7 @@ import { connectPool } from '@waypost/backend/database/pool';
 import { LISTENER_APPLICATION_NAME } from '@waypost/backend/realtime/event-listener';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import winston from 'winston';
-import { buildErrorResponse, createApiClient, requireSuccess } from '../support/api-client';
+import { buildErrorResponse, createApiClient } from '../support/api-client';
 import { expectStoredExactlyOnce, startFieldWorkload } from '../support/field-workload';
 import { createDeployment, createProductionTeam } from '../support/production-server';
 import { putMediaContent, reserveTestMedia } from '../support/test-media';

@@ -133,6 +133,11 @@ async function previewPlanOfSize(taskCount: number) {
   return postPlanPreview(team);
 }
 
+function applyPlanOfEmptyStops() {
+  const routes = Array(300).fill({ userId: team.employee.id, stops: Array(1000).fill({}) });
+  return team.dispatcher.api.post('/day-plans', { clientId: randomUUID(), routes });
+}
+
 function cancelTasks(taskCount: number) {
   const tasks = buildList(taskCount, () => ({ id: randomUUID(), version: 1 }));
   return team.dispatcher.api.post('/bulk-actions/cancel', { clientId: randomUUID(), tasks });
@@ -155,7 +160,7 @@ test.for([
     400,
     '60000 × 60000',
   ],
-  ['1 MB of invalid array items', () => postFixes(team.employee, Array(340_000).fill({})), 400, 'at most'],
+  ['1 MB of invalid array items', applyPlanOfEmptyStops, 400, 'at most 25000 values'],
 ])('refuses %s, and names the limit', async ([, sendRequest, status, expectedText]) => {
   expect(await sendRequest()).toMatchObject({
     status,

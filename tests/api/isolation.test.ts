@@ -49,9 +49,10 @@ function addressesOwnerRecord({ id, body }) {
   return listOwnerIds({ id, body }).length > 0;
 }
 
-/** The owner's ids that the response holds and the request did not. */
-function listLeakedIds(request, response) {
-  return listOwnerIds(response.body).filter((id) => !extractIds(request).includes(id));
+/** The ids in the response that are neither in the request nor in `visibleRecords`. */
+function listLeakedIds(request, response, visibleRecords) {
+  const visibleIds = extractIds([request, visibleRecords]);
+  return extractIds(response.body).filter((id) => !visibleIds.includes(id));
 }
 
 beforeAll(async () => {
@@ -85,6 +86,7 @@ describe.each(ROUTE_CASES.filter(({ access }) => access !== 'public'))('$name', 
   const successResponse = { status: route.response || route.responseContentType ? 200 : 204 };
   const sendExample = (user, scenario) => sendRouteRequest(user, name, buildRequest(scenario));
   let otherCompany;
+  const dumpOwnRows = () => dumpCompanyRows(server, otherCompany.company);
 
   beforeAll(async () => {
     otherCompany = await createScenario(server);
@@ -126,9 +128,7 @@ describe.each(ROUTE_CASES.filter(({ access }) => access !== 'public'))('$name', 
       const request = buildRequest(owner);
       const response = await sendRouteRequest(otherEmployee, name, request);
       expect(response).toMatchObject(addressesOwnerRecord(request) ? NOT_FOUND_RESPONSE : successResponse);
-      expect([company.id, otherEmployee.id]).toEqual(
-        expect.arrayContaining(listLeakedIds(request, response)),
-      );
+      expect(listLeakedIds(request, response, [company.id, otherEmployee.id])).toEqual([]);
     });
   }
 
@@ -138,16 +138,16 @@ describe.each(ROUTE_CASES.filter(({ access }) => access !== 'public'))('$name', 
       const request = replaceMember(buildRequest(otherCompany), path, value);
       const response = await sendRouteRequest(otherCompany[userName], name, request);
       expect(response.status, path.join('.')).toBeOneOf([200, 404]);
-      expect(listLeakedIds(request, response), path.join('.')).toEqual([]);
+      expect(listLeakedIds(request, response, await dumpOwnRows()), path.join('.')).toEqual([]);
     }
-    expect(listOwnerIds(await dumpCompanyRows(server, otherCompany.company))).toEqual([]);
+    expect(listOwnerIds(await dumpOwnRows())).toEqual([]);
   });
 
   test("hides a company's records from another company", async () => {
     const request = buildRequest(owner);
     const response = await sendRouteRequest(otherCompany[userName], name, request);
     expect(response).toMatchObject(addressesOwnerRecord(request) ? NOT_FOUND_RESPONSE : successResponse);
-    expect(listLeakedIds(request, response)).toEqual([]);
+    expect(listLeakedIds(request, response, await dumpOwnRows())).toEqual([]);
   });
 
   test("has let none of these actors change the company's rows", async () => {
