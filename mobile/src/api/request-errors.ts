@@ -20,7 +20,9 @@ export function convertToFailure(error: unknown): RequestFailure {
   const errorBody = errorBodySchema.safeParse(error instanceof ApiError ? error.toJSON() : error);
   if (errorBody.success) return errorBody.data;
   const isConnectionError = error instanceof Object && 'code' in error && error.code === 'connection_failed';
-  return isConnectionError
+  // RTK Query aborts the requests that are in flight when the session ends.
+  const isAbortError = error instanceof Object && 'name' in error && error.name === 'AbortError';
+  return isConnectionError || isAbortError
     ? { code: 'connection_failed', message: 'The backend did not respond' }
     : { code: 'unexpected_error', message: 'The error is not in the catalogue' };
 }

@@ -88,7 +88,11 @@ export async function createUserStore(scope: SessionScope, account: Account): Pr
   }
   cacheStorage.allowWrites();
   workStorage.allowWrites();
-  scope.signal.addEventListener('abort', listeners.clearListeners);
+  scope.signal.addEventListener('abort', () => {
+    listeners.clearListeners();
+    // Each cached query has an expiry timer, which would keep this store in memory.
+    store.dispatch(serverApi.util.resetApiState());
+  });
 
   return { store, startListening: listeners.startListening, flushStorage, closeStorage };
 }

@@ -11,6 +11,20 @@ const fixtureApi = createApiClient(SERVER_URL);
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// Responses and socket frames of the real backend arrive at any time, so act() cannot wrap their updates.
+// Tests wait for them with findBy queries.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// Deprecation notices caused by react-native-dropdown-picker and react-native-zoom-toolkit.
+const LIBRARY_WARNING_PATTERN =
+  /SafeAreaView has been deprecated|Dependencies should only be used on the web/;
+const printWarning = console.warn.bind(console);
+jest.spyOn(console, 'warn').mockImplementation((message, ...values) => {
+  if (!LIBRARY_WARNING_PATTERN.test(message)) printWarning(message, ...values);
+});
+
 /** Creates a company on the real backend, with the signed-in users of createTestCompany. */
 export async function createTestTeam(companyFields = {}) {
   const { company, ...users } = await requireSuccess(fixtureApi.post('/test/companies', companyFields));
