@@ -8,6 +8,8 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
 }));
 
 const crashlyticsHandler = jest.fn();
+const enablePromiseRejectionTracker = jest.fn();
+globalThis.HermesInternal = { enablePromiseRejectionTracker };
 
 function mockCrashlytics({ isCrashlyticsCollectionEnabled }) {
   getCrashlytics.mockImplementation(() => {
@@ -46,6 +48,13 @@ test('omits the message of an uncaught error', () => {
   createCrashReporter();
   ErrorUtils.getGlobalHandler()(new TypeError('maya@example.com'), true);
   expect(crashlyticsHandler).toHaveBeenCalledWith(new Error('TypeError'), true);
+});
+
+test('omits the message of an unhandled rejection', () => {
+  createCrashReporter();
+  const [{ onUnhandled }] = enablePromiseRejectionTracker.mock.lastCall;
+  onUnhandled(0, new TypeError('maya@example.com'));
+  expect(recordError).toHaveBeenCalledWith(expect.anything(), new Error('TypeError'));
 });
 
 test('leaves uncaught errors unchanged while collection is off', () => {
