@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { use, useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,7 +12,10 @@ interface ModalLayerProps {
   onRequestClose: () => void;
 }
 
-/** A transparent full-screen modal, shown while mounted. One that opens over another is rendered inside it. */
+/**
+ * A transparent full-screen modal, shown while it is mounted and its screen is focused.
+ * One that opens over another is rendered inside it.
+ */
 export function ModalLayer({
   label,
   onRequestClose,
@@ -21,11 +25,14 @@ export function ModalLayer({
   const parentId = use(LayerIdContext);
   const { addLayer } = useOverlay();
   const { dialog, visibleLayerIds } = useRequiredContext(OverlayStateContext);
+  // A notification tap can open another screen, which a native modal would cover.
+  const isFocused = useIsFocused();
 
   useEffect(() => {
+    if (!isFocused) return;
     Keyboard.dismiss();
     return addLayer({ id, parentId });
-  }, [addLayer, id, parentId]);
+  }, [addLayer, id, parentId, isFocused]);
 
   if (!visibleLayerIds.includes(id)) return null;
   return (
