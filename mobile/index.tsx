@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import * as Linking from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
+import { Appearance } from 'react-native';
 import { App } from './src/App';
 import { readBuildConfig } from './src/services/native/build-config';
 import { readDeviceLocale } from './src/services/native/device-locale';
@@ -40,6 +41,7 @@ const deviceServices = addShiftTracker({
   isOnline: observeIsOnline(buildConfig.apiUrl),
   isForeground,
   linking: { openUrl: Linking.openURL, openSettings: Linking.openSettings },
+  setColorScheme: Appearance.setColorScheme,
   crashReporter: createCrashReporter(),
   mediaPicker: nativeMediaPicker,
   fileStore: nativeFileStore,

@@ -45,6 +45,7 @@ export function createFakeDeviceServices(
     isOnline: device.isOnline,
     isForeground: device.isForeground,
     linking: { openUrl: recordOpenedUrl, openSettings: () => recordOpenedUrl(SETTINGS_URL) },
+    setColorScheme: () => undefined,
     notifications: device.notifications,
     location:
       hostServices.location ?? new FakeLocationService(device, hostServices.deviceClock ?? systemClock),

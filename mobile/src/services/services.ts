@@ -51,6 +51,8 @@ export interface DeviceServices {
   isOnline: ReadonlyObservable<boolean>;
   isForeground: ReadonlyObservable<boolean>;
   linking: LinkingService;
+  /** Themes what the system draws for the app: pickers, share sheets and text selection menus. */
+  setColorScheme: (scheme: 'dark' | 'light' | 'auto') => void;
   crashReporter: CrashReporter;
   mediaPicker: MediaPicker;
   fileStore: FileStore;

@@ -21,7 +21,7 @@ export function useAppearance(): AppearanceSetting {
 }
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
-  const { storage, crashReporter } = useServices();
+  const { storage, crashReporter, setColorScheme } = useServices();
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const [appearance, setAppearance] = useState<Appearance | null>(null);
 
@@ -31,6 +31,10 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
       .catch(crashReporter.recordError)
       .then((storedValue) => setAppearance(appearanceSchema.parse(storedValue)));
   }, [storage, crashReporter]);
+
+  useEffect(() => {
+    if (appearance) setColorScheme(appearance === 'system' ? 'auto' : appearance);
+  }, [appearance, setColorScheme]);
 
   const setting = useMemo(() => {
     const saveAppearance = (nextAppearance: Appearance): void => {
