@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestTeam, enterText, fetchLastCode, pressButton, renderApp } from '../support/jest/render-app';
 
 async function requestCode(email) {
@@ -32,6 +33,15 @@ test('shows an error for a wrong code', async () => {
   expect(await screen.findByText('That code is wrong or has expired.')).toBeOnTheScreen();
 });
 
+test('replaces a wrong code with one pasted after it', async () => {
+  await renderApp(null);
+  await requestCode(`${randomUUID()}@example.com`);
+  await enterText('Sign-in code', '111111');
+  await screen.findByText('That code is wrong or has expired.');
+  await enterText('Sign-in code', '111111482913');
+  expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('482913');
+});
+
 test.each([
   ['dispatcher', ['Board', 'Map', 'Chat', 'Reports']],
   ['admin', ['Board', 'Map', 'Chat', 'Reports', 'Team', 'Templates']],
@@ -51,4 +61,12 @@ test('stores the token in secure storage only', async () => {
   const [token] = services.secureStorage.values.values();
   expect(token).toHaveLength(43);
   expect([...services.storage.values.values()].join()).not.toContain(token);
+});
+
+test('gives system dialogs the chosen appearance', async () => {
+  const setColorScheme = jest.fn();
+  await renderApp((await createTestTeam()).dispatcher, { setColorScheme });
+  await pressButton('Your account');
+  await fireEvent.press(await screen.findByRole('radio', { name: 'System' }));
+  expect(setColorScheme.mock.calls).toEqual([['dark'], ['auto']]);
 });

@@ -1,4 +1,4 @@
-import { getButton, getInput, getText, signInWithCode } from '../support/browser/preview-page';
+import { getButton, getDialog, getInput, getText, signInWithCode } from '../support/browser/preview-page';
 import { captureScreen, test } from '../support/browser/screenshot-test';
 
 test('sign-in', async ({ server, demo, openApp }) => {
@@ -27,6 +27,7 @@ test('account', async ({ demo, openApp }) => {
   await captureScreen(page, 'account');
 
   await getButton(page, 'Sign out').click();
+  await getDialog(page).waitFor();
   await captureScreen(page, 'account-sign-out');
 
   await demo.alex.api.patch(`/users/${demo.sam.id}`, { active: false });

@@ -9,7 +9,7 @@ const STREET_OFFSETS = [-60, -26, 4, 40, 66, 104, 132, 170, 198, 226, 264, 298, 
 const STREETS = STREET_OFFSETS.map((offset) => `M${offset} -80V480M-80 ${offset}H480`).join('');
 const AVENUES = 'M-80 104H480M298 -80V480M66 -80V480M-80 264H480M-40 330L480 -18M120 -80L480 292';
 const PARKS = 'M108 8h58v28h-58zM328 174h60v48h-60zM8 136h28v58H8z';
-const ROUTE = 'M170 198V170H226V104H270';
+const ROUTE = 'M170 66H226V104H270';
 
 /** A drawn street map that fills its parent and fades into the background. */
 export function CityIllustration({ hasRoute }: { hasRoute?: boolean }): ReactNode {
@@ -31,7 +31,7 @@ export function CityIllustration({ hasRoute }: { hasRoute?: boolean }): ReactNod
           {hasRoute && (
             <G strokeLinecap="round" strokeLinejoin="round">
               <Path d={ROUTE} strokeWidth={3} strokeDasharray="1 7" />
-              <Circle cx={170} cy={198} r={4} fill={colors.accent} />
+              <Circle cx={170} cy={66} r={4} fill={colors.accent} />
               <Circle cx={298} cy={104} r={28} fill={colors.accent} fillOpacity={0.14} />
               <Circle
                 cx={298}

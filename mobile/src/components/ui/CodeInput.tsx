@@ -21,6 +21,13 @@ export function CodeInput({ label, length, value, onChange, isInvalid }: CodeInp
   const [isFocused, setIsFocused] = useState(false);
   const focusedIndex = isFocused ? Math.min(value.length, length - 1) : -1;
 
+  function changeText(text: string): void {
+    const digits = text.replace(/\D/g, '');
+    // Digits typed or pasted after a complete code start a new one.
+    const startIndex = value.length === length && digits.length > length ? length : 0;
+    onChange(digits.slice(startIndex, startIndex + length));
+  }
+
   return (
     <View>
       <Row aria-hidden>
@@ -30,8 +37,8 @@ export function CodeInput({ label, length, value, onChange, isInvalid }: CodeInp
             style={[
               boxStyles.box,
               styles.digit,
-              isInvalid && boxStyles.invalid,
               index === focusedIndex && boxStyles.focused,
+              isInvalid && boxStyles.invalid,
             ]}
           >
             <Text variant="screenTitle" maxFontSizeMultiplier={1.2}>
@@ -43,7 +50,7 @@ export function CodeInput({ label, length, value, onChange, isInvalid }: CodeInp
       <TextInput
         aria-label={label}
         value={value}
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, length))}
+        onChangeText={changeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoFocus
