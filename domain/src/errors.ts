@@ -16,6 +16,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   transition_invalid: 422,
   form_incomplete: 422,
   last_admin_required: 422,
+  thread_closed: 422,
   rate_limited: 429,
   email_locked: 429,
   internal_error: 500,

@@ -119,7 +119,7 @@ describe('sending a message', () => {
     await team.admin.api.patch(`/users/${team.employee.id}`, { active: false });
     const socket = await connectTestSocket(server.url, team.dispatcher.token);
     const response = await socket.sendMessage({ threadId: team.employee.id, text: 'Hello' });
-    expect(response.error.code).toBe('validation_failed');
+    expect(response.error.code).toBe('thread_closed');
   });
 });
 

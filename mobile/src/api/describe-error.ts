@@ -2,6 +2,7 @@ import { formatCount } from '../format/text';
 import { convertToFailure, type FailureCode } from './request-errors';
 
 const SERVER_FAILURE_MESSAGE = 'Something went wrong on our side. Try again in a moment.';
+export const THREAD_CLOSED_MESSAGE = 'This chat is closed: they are no longer a field employee.';
 
 const MESSAGES: Record<FailureCode, string> = {
   connection_failed: "Can't reach Waypost. Check your connection and try again.",
@@ -23,6 +24,7 @@ const MESSAGES: Record<FailureCode, string> = {
   transition_invalid: "The task's current status doesn't allow this.",
   form_incomplete: 'Fill in the required form fields first.',
   last_admin_required: 'Your company needs at least one admin. Make someone else an admin first.',
+  thread_closed: THREAD_CLOSED_MESSAGE,
   rate_limited: 'Too many attempts.',
   email_locked: 'Too many wrong codes.',
 };

@@ -1,5 +1,5 @@
 import type { Message, MessageListQuery, MessageRequest, ReadRequest, Thread } from '@waypost/domain/chat';
-import { createNotFoundError, createValidationError } from '@waypost/domain/errors';
+import { ApiError, createNotFoundError, createValidationError } from '@waypost/domain/errors';
 import type { User } from '@waypost/domain/user';
 import type { UserContext } from '../../context';
 import { publishEvents } from '../../realtime/server-events';
@@ -54,9 +54,15 @@ async function enqueueMessagePushes(transaction: UserContext, message: Message):
 
 export async function sendMessage(transaction: UserContext, request: MessageRequest): Promise<Message> {
   const { database, company, user, now } = transaction;
+  if (user.role === 'dispatcher' && !request.threadId) {
+    throw createValidationError('threadId', 'is required from a dispatcher');
+  }
   const owner = await getThreadOwner(transaction, request.threadId ?? user.id);
   if (!owner.active || owner.role !== 'employee') {
-    throw createValidationError('threadId', 'must be the id of an active employee');
+    throw new ApiError(
+      'thread_closed',
+      `threadId must be the id of an active employee, received ${owner.id}`,
+    );
   }
   if (request.mediaId) {
     const [media] = await attachMedia(transaction, [request.mediaId], { threadId: owner.id });

@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type FlatList } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { THREAD_CLOSED_MESSAGE } from '../../api/describe-error';
 import { selectThread } from '../../store/chat/chat-selectors';
 import { selectThreadEntries, type ThreadEntry } from '../../store/chat/thread-entries';
 import { useAppSelector } from '../../store/hooks';
@@ -56,11 +57,7 @@ export function Conversation({
       )}
       {isReadOnly ? (
         <View style={styles.padded}>
-          <Banner
-            severity="info"
-            icon="lock-closed"
-            message="This chat is closed: they are no longer a field employee."
-          />
+          <Banner severity="info" icon="lock-closed" message={THREAD_CLOSED_MESSAGE} />
         </View>
       ) : (
         <Composer threadId={threadId} onSent={() => listRef.current?.scrollToOffset({ offset: 0 })} />

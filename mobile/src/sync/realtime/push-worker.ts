@@ -47,7 +47,7 @@ export function startPushWorker({
   return {
     stop: () => unsubscribers.forEach((unsubscribe) => unsubscribe()),
     handleSessionEnd() {
-      // The backend does not learn of a sign-out made offline. Sign-out must not wait for the push service.
+      // Not awaited, because sign-out must not wait for the push service.
       void notifications.unregisterDevice();
       return Promise.resolve();
     },
