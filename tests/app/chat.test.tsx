@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { MESSAGE_PAGE_SIZE } from '@waypost/domain/chat';
+import * as messageBubble from '@waypost/mobile/components/chat/MessageBubble';
 import { FakeNotificationService } from '@waypost/preview/fake-notification-service';
 import { SETTINGS_URL } from '@waypost/preview/fake-device-services';
 import { createTestTeam, enterText, pressButton, renderApp, SERVER_URL } from '../support/jest/render-app';
@@ -26,12 +29,32 @@ test('shows a message as pending until the phone is online', async () => {
   expect(await screen.findByLabelText('Sent')).toBeOnTheScreen();
 });
 
-test('filters the chat list by name', async () => {
+test('filters the chat list by name, ignoring accents', async () => {
   await renderApp((await createTestTeam()).dispatcher);
   await openChatTab();
-  await enterText('Search chats', 'die');
+  await enterText('Search chats', 'dié');
   expect(screen.getByText('Diego Ramos')).toBeOnTheScreen();
   expect(screen.queryByText('Maya Okafor')).toBeNull();
+});
+
+test('does not request a failed older page again when the list reports its end', async () => {
+  const { employee, dispatcher } = await createTestTeam();
+  await sendTestMessages(SERVER_URL, dispatcher, employee.id, [
+    ...Array(MESSAGE_PAGE_SIZE + 10).fill('Earlier message'),
+    'Call me',
+  ]);
+  const { device, services } = await renderApp(employee);
+  await openChatTab();
+  await screen.findAllByText('Earlier message');
+  await act(() => device.updateSettings({ isOffline: true }));
+  await fireEvent(screen.getByText('Call me'), 'endReached');
+  await screen.findByText("Couldn't load earlier messages");
+
+  const request = jest.spyOn(services.httpClient, 'request');
+  await fireEvent(screen.getByText('Call me'), 'endReached');
+  expect(request).not.toHaveBeenCalledWith(
+    expect.objectContaining({ url: `/threads/${employee.id}/messages` }),
+  );
 });
 
 test('links to Settings when notifications are denied', async () => {
@@ -58,6 +81,28 @@ test('opens the task when a tap launches the app', async () => {
   const task = await createTestTask(team, { comments: 'Use the loading dock' });
   await launchAppByTap(team.employee, { type: 'task', taskId: task.id });
   expect(await screen.findByText('Use the loading dock')).toBeOnTheScreen();
+});
+
+describe('a sheet that is open when a tap opens another screen', () => {
+  async function tapNotificationOverSheet() {
+    const { dispatcher, employee } = await createTestTeam();
+    const { device } = await renderApp(dispatcher);
+    await pressButton('More');
+    await screen.findByRole('button', { name: 'Close' });
+    await act(() => device.notifications.tapNotification({ type: 'thread', threadId: employee.id }));
+    await screen.findByLabelText('Message');
+  }
+
+  test('does not cover that screen', async () => {
+    await tapNotificationOverSheet();
+    expect(screen.queryByLabelText('Close', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('is shown again after going back', async () => {
+    await tapNotificationOverSheet();
+    await pressButton('Back');
+    expect(await screen.findByRole('button', { name: 'Close' })).toBeOnTheScreen();
+  });
 });
 
 describe('render error', () => {

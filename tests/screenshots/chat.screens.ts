@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { drawSitePicture } from '@waypost/dev-server/seed/site-pictures';
 import sharp from 'sharp';
 import { getButton, getInput, getText, openTab, updateDeviceSettings } from '../support/browser/preview-page';
@@ -84,6 +85,44 @@ test('chat with long text', async ({ server, demo, openApp }) => {
 
   await getButton(page, 'Back').click();
   await captureScreen(page, 'chat-list-long-text');
+});
+
+test('refused message', async ({ demo, openApp }) => {
+  const page = await openApp(demo.sam);
+  await openTab(page, 'Chat');
+  await getButton(page, /^Diego Ramos, 2 unread/).click();
+  await getText(page, /open tasks?$/).waitFor();
+  await updateDeviceSettings(page, { isOffline: true });
+  await getInput(page, 'Message').fill('Yes, replace the belt.');
+  await getButton(page, 'Send').click();
+  await demo.alex.api.patch(`/users/${demo.diego.id}`, { active: false });
+  await updateDeviceSettings(page, { isOffline: false });
+  await getButton(page, 'Not sent — see why').waitFor();
+  await getText(page, /^This chat is closed/).waitFor();
+  await captureScreen(page, 'chat-refused');
+
+  await getButton(page, 'Not sent — see why').click();
+  await getButton(page, /^Discard/).waitFor();
+  await captureScreen(page, 'chat-refused-reason');
+});
+
+test('failed older page', async ({ server, team, openApp }) => {
+  const texts = Array.from({ length: 60 }, (_, index) => `Unit ${index + 1} has a new filter.`);
+  await sendTestMessages(server.url, team.employee, team.employee.id, texts);
+  const page = await openApp(team.employee);
+  await openTab(page, 'Chat');
+  await getText(page, /^Unit 59 /).waitFor();
+  await updateDeviceSettings(page, { isOffline: true });
+  await expect(async () => {
+    await getText(page, /^Unit /)
+      .last()
+      .scrollIntoViewIfNeeded();
+    expect(await getButton(page, 'Retry').count()).toBe(1);
+  }).toPass({ intervals: [100] });
+  // The scroll offset that shows the top of the list on the smallest phone shows it on the others too.
+  await page.setViewportSize({ width: 360, height: 560 });
+  await getText(page, "Couldn't load earlier messages").scrollIntoViewIfNeeded();
+  await captureScreen(page, 'chat-older-page-error');
 });
 
 test('chat list without employees', async ({ server, openApp }) => {

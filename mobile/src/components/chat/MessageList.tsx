@@ -59,7 +59,10 @@ export function MessageList({ threadId, entries, listRef }: MessageListProps): R
           />
         )}
         ListFooterComponent={<HistoryStatus history={history} />}
-        onEndReached={() => history.loadMore()}
+        // The list calls this after each change of its height, which showing a failure also causes.
+        onEndReached={() => {
+          if (!history.hasFailed) history.loadMore();
+        }}
         onScroll={({ nativeEvent }) => setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_THRESHOLD)}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         initialNumToRender={15}

@@ -39,8 +39,12 @@ function ScreenHeader({
   );
 }
 
+/** The border separates the avatar from the header gradient, which can have the same colour. */
+export function HeaderAvatar({ name }: { name: string }): ReactNode {
+  return <Avatar name={name} size={46} style={useStyles().avatar} />;
+}
+
 function AccountButton(): ReactNode {
-  const styles = useStyles();
   const navigation = useNavigation();
   const user = useAppSelector(selectUser);
 
@@ -51,7 +55,7 @@ function AccountButton(): ReactNode {
 
   return (
     <Touchable label="Your account" onPress={openAccount}>
-      <Avatar name={user.displayName} size={46} style={styles.avatar} />
+      <HeaderAvatar name={user.displayName} />
     </Touchable>
   );
 }

@@ -15,6 +15,7 @@ import {
   spacing,
   useBottomInset,
 } from '../../components/ui';
+import { matchesSearch } from '../../format/search';
 import { formatCount } from '../../format/text';
 import { useNow } from '../../hooks/use-now';
 import { selectCompany, selectUser } from '../../store/account-slice';
@@ -62,9 +63,8 @@ function ThreadList(): ReactNode {
   const [searchText, setSearchText] = useState('');
   if (threads.length === 0) return <NoEmployees />;
 
-  const searchTerm = searchText.trim().toLowerCase();
   const matchingThreads = threads.filter(({ employeeName, lastMessage }) =>
-    [employeeName, lastMessage?.text].some((text) => text?.toLowerCase().includes(searchTerm)),
+    matchesSearch(`${employeeName} ${lastMessage?.text ?? ''}`, searchText),
   );
   return (
     <>

@@ -1,8 +1,8 @@
 import type { TeamMember } from '@waypost/domain/user';
 import type { ReactNode } from 'react';
 import { Conversation } from '../../components/chat/Conversation';
-import { BackButton, StackHeader } from '../../components/layout/ScreenHeaders';
-import { Avatar, Screen } from '../../components/ui';
+import { BackButton, HeaderAvatar, StackHeader } from '../../components/layout/ScreenHeaders';
+import { Screen } from '../../components/ui';
 import { formatCount } from '../../format/text';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectThread } from '../../store/chat/chat-selectors';
@@ -27,7 +27,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
         leading={
           <>
             <BackButton />
-            {employeeName !== undefined && <Avatar name={employeeName} />}
+            {employeeName !== undefined && <HeaderAvatar name={employeeName} />}
           </>
         }
       />
