@@ -45,8 +45,8 @@ export const ClusterMarker = memo(function ClusterMarker({
       point={{ lat, lng }}
       width={BASE_WIDTH + DIGIT_WIDTH * String(count).length}
       height={sizes.touchTarget}
-      // Like a pin, a cluster of tasks stands above its point, where an employee on site does not hide it.
-      anchorY={kind === 'tasks' ? 1 : 0.5}
+      // Tasks are drawn above the point and employees below it, so that both are visible at one site.
+      anchorY={kind === 'tasks' ? 1 : 0.25}
       zIndex={kind === 'tasks' ? MARKER_LAYERS.taskCluster : MARKER_LAYERS.employee}
       appearanceKey={[kind, count].join()}
       onPress={() => onPress(id)}

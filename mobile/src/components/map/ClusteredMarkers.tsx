@@ -38,8 +38,9 @@ export function ClusteredMarkers<Item extends MapItem>({
   function openCluster(clusterId: string): void {
     const cluster = markers.clusters.find(({ id }) => id === clusterId);
     if (!cluster) return;
-    if (cluster.isExpandable()) onFocusChange({ points: cluster.listItems(), maxZoom: MAX_CLUSTER_ZOOM });
-    else onOpenItems(cluster.listItems());
+    const points = cluster.listItems();
+    if (cluster.expansionZoom === null) onOpenItems(points);
+    else onFocusChange({ points, minZoom: cluster.expansionZoom, maxZoom: MAX_CLUSTER_ZOOM });
   }
 
   // The handler keeps its identity, so that a change in one cluster does not render the others.

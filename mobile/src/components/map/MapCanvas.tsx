@@ -14,6 +14,8 @@ const DEFAULT_MARGIN = 48;
 
 export interface MapFocus {
   points: Point[];
+  /** Applies even if some of `points` are then out of view. */
+  minZoom?: number;
   maxZoom?: number;
   /** The space kept free around `points`. */
   margin?: number;
@@ -28,10 +30,17 @@ interface FittedMapProps extends Pick<MapViewProps, 'label' | 'onCameraChange' |
 }
 
 function fitFocus(focus: MapFocus, size: Size, padding: MapPadding): MapCamera {
-  const { points, maxZoom = DEFAULT_MAX_ZOOM, margin = DEFAULT_MARGIN, sideMargin = margin } = focus;
+  const {
+    points,
+    minZoom = 0,
+    maxZoom = DEFAULT_MAX_ZOOM,
+    margin = DEFAULT_MARGIN,
+    sideMargin = margin,
+  } = focus;
   const width = size.width - 2 * sideMargin;
   const height = size.height - padding.top - padding.bottom - 2 * margin;
-  return fitCamera(points, { width, height }, maxZoom);
+  const { center, zoom } = fitCamera(points, { width, height }, maxZoom);
+  return { center, zoom: Math.max(zoom, minZoom) };
 }
 
 function FittedMap({

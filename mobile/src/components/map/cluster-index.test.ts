@@ -15,18 +15,20 @@ function listMarkers(items, zoom) {
   );
 }
 
-test('merges two items that would hide each other into an expandable cluster', () => {
+test('merges two items that would hide each other', () => {
   const [cluster] = listMarkers([buildItem('a', 0), buildItem('b', 100)], 12).clusters;
-  expect([cluster.count, cluster.isExpandable()]).toEqual([2, true]);
+  expect(cluster.count).toBe(2);
 });
 
-test('shows the same two items apart when zoomed in', () => {
-  expect(listMarkers([buildItem('a', 0), buildItem('b', 100)], 16).items).toHaveLength(2);
+test("shows the items apart at their cluster's expansionZoom", () => {
+  const items = [buildItem('a', 0), buildItem('b', 100)];
+  const [{ expansionZoom }] = listMarkers(items, 12).clusters;
+  expect(listMarkers(items, expansionZoom).items).toHaveLength(2);
 });
 
 test('keeps items at one site in a cluster at any zoom', () => {
   const [cluster] = listMarkers([buildItem('a', 0), buildItem('b', 0)], 21).clusters;
-  expect([cluster.count, cluster.isExpandable()]).toEqual([2, false]);
+  expect(cluster).toMatchObject({ count: 2, expansionZoom: null });
 });
 
 test("keeps a cluster's id when an item is added elsewhere", () => {
@@ -34,6 +36,14 @@ test("keeps a cluster's id when an item is added elsewhere", () => {
   expect(listMarkers([buildItem('a', 3000), ...items], 12).clusters[0].id).toBe(
     listMarkers(items, 12).clusters[0].id,
   );
+});
+
+test('draws the clusters of two dense layers in one row when they would overlap', () => {
+  const [firstCluster, secondCluster] = [0, 20].map((northM) => {
+    const items = Array.from({ length: 100 }, (_, index) => buildItem(String(index), northM, index * 10));
+    return listMarkers(items, 11).clusters[0];
+  });
+  expect(firstCluster.lat).toBe(secondCluster.lat);
 });
 
 test.each([10, 11.5, 12.5, 13.5, 14.5, 16])(
