@@ -1,8 +1,9 @@
 import type { GeocodeResult, MatchLevel } from '@waypost/domain/geocoding';
 import type { Site } from '@waypost/domain/site';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { describeError } from '../../../api/describe-error';
-import { Banner, Column, IconTile, ListRow, Text, type IconName } from '../../ui';
+import { Banner, Column, IconTile, ListRow, spacing, Text, type IconName } from '../../ui';
 import type { AddressSearch } from './use-address-search';
 
 const ICON_SIZE = 38;
@@ -84,6 +85,13 @@ export function AddressMatches({
           onPress={onSetPin}
         />
       )}
+      {results.length > 0 && (
+        <Text variant="caption" color="secondaryText" align="center" style={styles.credit}>
+          Addresses © OpenStreetMap contributors and OpenAddresses. Towns © GeoNames (CC BY 4.0).
+        </Text>
+      )}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ credit: { padding: spacing.lg } });

@@ -11,8 +11,15 @@ test('corrects a typo', () => {
   expect(chooseAddressText('1420 P Stret', HOUSE)).toBe(HOUSE.label);
 });
 
-test.each(['1420 P St NW, Suite 300', '1420 P St Apt B'])('keeps the unit of %s', (typedText) => {
-  expect(chooseAddressText(typedText, HOUSE)).toBe(typedText);
+test.each(['1420 P St NW, Suite 300', '1420 P St Apt B', '1420 P St Apt 1', '1420 P St #1'])(
+  'keeps the unit of %s',
+  (typedText) => {
+    expect(chooseAddressText(typedText, HOUSE)).toBe(typedText);
+  },
+);
+
+test('keeps the unit when the pin of the same house needs confirmation', () => {
+  expect(chooseAddressText('1420 P St Apt 4', { ...HOUSE, isHighConfidence: false })).toBe('1420 P St Apt 4');
 });
 
 test('takes the label when the dispatcher chooses another house', () => {

@@ -4,7 +4,11 @@ import type { GeocodeResult } from '@waypost/domain/geocoding';
 const UNIT_PATTERN = /\d|^.$/;
 
 function splitIntoWords(text: string): string[] {
-  return text.toLowerCase().match(/[^\s,.#]+/g) ?? [];
+  return text.toLowerCase().match(/[^\s,.]+/g) ?? [];
+}
+
+function findFirstNumber(words: string[]): string | undefined {
+  return words.find((word) => /^\d/.test(word));
 }
 
 /** The address to save for a chosen result: its label, unless the typed text says more about the same place. */
@@ -13,12 +17,12 @@ export function chooseAddressText(
   { label, matchLevel, isHighConfidence }: GeocodeResult,
 ): string {
   const labelWords = splitIntoWords(label);
-  const extraWords = splitIntoWords(typedText).filter(
-    (word) => !labelWords.some((labelWord) => labelWord.startsWith(word)),
-  );
-  const isArea = matchLevel === 'street' || matchLevel === 'locality';
-  const isMoreSpecific = isArea
-    ? extraWords.length > 0
-    : isHighConfidence && extraWords.some((word) => UNIT_PATTERN.test(word));
-  return isMoreSpecific ? typedText : label;
+  const typedWords = splitIntoWords(typedText);
+  const extraWords = typedWords.filter((word) => !labelWords.some((labelWord) => labelWord.startsWith(word)));
+  if (matchLevel === 'street' || matchLevel === 'locality') return extraWords.length > 0 ? typedText : label;
+
+  const isSameHouse = isHighConfidence || findFirstNumber(typedWords) === findFirstNumber(labelWords);
+  // A unit is compared whole: the "2" of "Apt 2" is not the beginning of the postcode 20005.
+  const hasUnit = typedWords.some((word) => UNIT_PATTERN.test(word) && !labelWords.includes(word));
+  return isSameHouse && hasUnit && extraWords.length > 0 ? typedText : label;
 }
