@@ -1,47 +1,56 @@
 import { importAddresses } from '@waypost/backend/modules/geocoding/import/address-import.service';
-import { calculateDistanceM, type Point } from '@waypost/domain/geo';
 import type { Pool } from 'pg';
 import rrad from 'rrad/addresses-us-all.min.json' with { type: 'json' };
 
 type SeedAddress = (typeof rrad.addresses)[number];
 
-/** Taller than wide, like the map on a phone. */
-const SERVICE_AREA = { south: 38.867, north: 38.9522, west: -77.0704, east: -77.0068 };
-/** About the width of a marker when the map shows the whole area. */
-const MIN_TASK_SPACING_M = 750;
+const WASHINGTON_ADDRESSES = rrad.addresses.filter(({ state }) => state === 'DC');
 
-function isInServiceArea({ lat, lng }: Point): boolean {
-  const { south, north, west, east } = SERVICE_AREA;
-  return lat > south && lat < north && lng > west && lng < east;
+function getAddress(addressLine: string): SeedAddress {
+  const address = WASHINGTON_ADDRESSES.find(({ address1 }) => address1 === addressLine);
+  if (!address) throw new Error(`rrad has no address with address1 "${addressLine}"`);
+  return address;
 }
 
-/** Addresses that are far enough apart for their pins not to hide each other. */
-export function selectTaskAddresses(): SeedAddress[] {
-  const selectedAddresses: SeedAddress[] = [];
-  for (const address of rrad.addresses.filter(({ coordinates }) => isInServiceArea(coordinates))) {
-    const hasCloseNeighbor = selectedAddresses.some(
-      ({ coordinates }) => calculateDistanceM(coordinates, address.coordinates) < MIN_TASK_SPACING_M,
-    );
-    if (!hasCloseNeighbor) selectedAddresses.push(address);
-  }
-  return selectedAddresses;
-}
+/** At least 750 m apart, so that their pins do not hide each other on the Live Map. */
+export const TASK_ADDRESSES = [
+  '1309 Columbia Road Northwest',
+  '4709 Blagden Terrace Northwest',
+  '1010 M Street Northwest',
+  '3517 S Street Northwest',
+  '1157 1st Street Northwest',
+  '904 Shepherd Street Northwest',
+  '643 Farragut Street Northwest',
+  '1600 20th Street Northwest',
+  '3138 P Street Northwest',
+  '1318 4th Street Southwest',
+  '3553 Brandywine Street Northwest',
+  '1310 Riggs Street Northwest',
+  '1333 Farragut Street Northwest',
+  '2201 Ontario Road Northwest',
+  '2850 Davenport Street Northwest',
+  '2829 31st Street Northwest',
+  '106 Varnum Street Northwest',
+  '81 Seaton Place Northwest',
+  '615 Q Street Northwest',
+  '817 25th Street Northwest',
+  '2552 Massachusetts Avenue Northwest',
+  '3179 18th Street Northwest',
+].map(getAddress);
 
 /** Imports the Washington, DC addresses of the rrad package (OpenAddresses, public domain). */
 export async function seedAddresses(pool: Pool): Promise<void> {
-  const records = rrad.addresses
-    .filter(({ state }) => state === 'DC')
-    .map(({ address1, city, state, postalCode, coordinates }) => {
-      const [number, ...streetWords] = address1.split(' ');
-      return {
-        origin: address1,
-        number,
-        street: streetWords.join(' '),
-        city,
-        region: state,
-        postcode: postalCode,
-        ...coordinates,
-      };
-    });
+  const records = WASHINGTON_ADDRESSES.map(({ address1, city, state, postalCode, coordinates }) => {
+    const [number, ...streetWords] = address1.split(' ');
+    return {
+      origin: address1,
+      number,
+      street: streetWords.join(' '),
+      city,
+      region: state,
+      postcode: postalCode,
+      ...coordinates,
+    };
+  });
   await importAddresses(pool, records);
 }

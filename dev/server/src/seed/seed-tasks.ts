@@ -9,13 +9,11 @@ import type { TaskStatus } from '@waypost/domain/task-status';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@waypost/domain/time';
 import { isAssignable } from '@waypost/domain/user';
 import { buildUserContext, type DemoTeam } from './seed-accounts';
-import { selectTaskAddresses } from './seed-addresses';
+import { TASK_ADDRESSES } from './seed-addresses';
 import { findTemplateId, seedFormResponse } from './seed-forms';
 import { seedPhotos } from './seed-photos';
 import type { PictureName } from './site-pictures';
 import { getCyclicItem, type TaskScenario } from './task-scenarios';
-
-const ADDRESSES = selectTaskAddresses();
 
 const CLIENT_NAMES = [
   'Logan Corner Grocery',
@@ -39,11 +37,11 @@ const COMPLETION_NOTES = [
 ];
 
 function buildTaskFields(team: DemoTeam, scenario: TaskScenario, index: number): NewTaskFields {
-  const { address1, postalCode, coordinates } = getCyclicItem(ADDRESSES, index);
+  const { address1, postalCode, coordinates } = getCyclicItem(TASK_ADDRESSES, index);
   return {
     ...scenario,
     ...coordinates,
-    address: `${address1.replace('Northwest', 'NW').replace('Northeast', 'NE')}, Washington, DC ${postalCode}`,
+    address: `${address1.replace('Northwest', 'NW').replace('Southwest', 'SW')}, Washington, DC ${postalCode}`,
     windowEnd: addMilliseconds(scenario.windowStart, scenario.status === 'draft' ? 3 * HOUR_MS : HOUR_MS),
     clientName: getCyclicItem(CLIENT_NAMES, index),
     clientPhone: `(202) 555-01${40 + (index % CLIENT_NAMES.length)}`,
