@@ -1,8 +1,9 @@
 import { openCheckInReview, openMapTab } from '../support/browser/map-page';
-import { getButton, getSheet, getText, updateDeviceSettings } from '../support/browser/preview-page';
+import { getButton, getSheet, getText, openTab, updateDeviceSettings } from '../support/browser/preview-page';
 import { captureScreen, test } from '../support/browser/screenshot-test';
 import { populateCity } from '../support/test-maps';
 
+const OFFLINE = { deviceSettings: { isOffline: true } };
 const WITHOUT_MAPS_KEY = { deviceSettings: { hasMapsKey: false } };
 
 test('live map', async ({ demo, openApp }) => {
@@ -31,7 +32,7 @@ test('live map of a large company', async ({ server, team, openApp }) => {
 });
 
 test('maps without data', async ({ team, openApp }) => {
-  const page = await openMapTab(openApp, team.dispatcher, { deviceSettings: { isOffline: true } });
+  const page = await openMapTab(openApp, team.dispatcher, OFFLINE);
   await getText(page, "Couldn't load the map").waitFor();
   await captureScreen(page, 'live-map-error');
 
@@ -39,9 +40,39 @@ test('maps without data', async ({ team, openApp }) => {
   await getText(page, 'Nothing on the map yet').waitFor();
   await captureScreen(page, 'live-map-empty');
 
-  const employeePage = await openMapTab(openApp, team.employee);
+  const employeePage = await openMapTab(openApp, team.employee, OFFLINE);
+  await getButton(employeePage, 'Retry').waitFor();
+  await captureScreen(employeePage, 'employee-map-error');
+
+  await updateDeviceSettings(employeePage, { isOffline: false });
   await getText(employeePage, 'No places to visit').waitFor();
   await captureScreen(employeePage, 'employee-map-empty');
+});
+
+test('maps while loading', async ({ server, team, openApp }) => {
+  const page = await openMapTab(openApp, team.dispatcher, OFFLINE);
+  await page.route(`${server.url}/map-tasks*`, () => undefined);
+  await updateDeviceSettings(page, { isOffline: false });
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreen(page, 'live-map-loading');
+
+  const employeePage = await openMapTab(openApp, team.employee, OFFLINE);
+  await employeePage.route(`${server.url}/me/tasks`, () => undefined);
+  await updateDeviceSettings(employeePage, { isOffline: false });
+  await employeePage.reload();
+  await openTab(employeePage, 'Map');
+  await captureScreen(employeePage, 'employee-map-loading');
+});
+
+test('check-in review without data', async ({ server, demo, openApp }) => {
+  const page = await openApp(demo.sam);
+  const stalledRoute = new Promise((resolve) => void page.route(`${server.url}/check-ins*`, resolve));
+  await openCheckInReview(page);
+  await captureScreen(page, 'check-in-review-loading');
+
+  await (await stalledRoute).abort();
+  await getText(page, "Couldn't load the check-ins").waitFor();
+  await captureScreen(page, 'check-in-review-error');
 });
 
 test('employee map', async ({ demo, openApp }) => {

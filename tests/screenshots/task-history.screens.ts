@@ -24,6 +24,14 @@ test('completed task', async ({ demo, openApp }) => {
   await captureScreen(page, 'task-history-event-map');
 });
 
+test('route that fails to load', async ({ server, demo, openApp }) => {
+  const page = await openApp(demo.sam);
+  await page.route(`${server.url}/tasks/*/track`, (route) => route.abort());
+  await openTaskHistory(page, 'Install thermostat');
+  await getText(page, "Couldn't load the route.").waitFor();
+  await captureScreen(page, 'task-history-route-error');
+});
+
 test('declined task', async ({ team, openApp }) => {
   const task = await createTestTask(team, { status: 'declined', clientPhone: '(202) 555-0142' });
   const page = await openApp(team.dispatcher);

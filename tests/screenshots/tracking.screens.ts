@@ -10,11 +10,19 @@ import {
 } from '../support/browser/preview-page';
 import { captureScreen, test } from '../support/browser/screenshot-test';
 
-test('location consent', async ({ server, demo, openApp }) => {
+test('first sign-in during a shift', async ({ server, demo, openApp }) => {
   const page = await openApp(null);
   await signInWithCode(page, server, demo.maya.email);
   await getText(page, 'Share your location while you work').waitFor();
   await captureScreen(page, 'location-consent');
+
+  await getButton(page, 'Continue').click();
+  await openTab(page, 'Profile');
+  await getText(page, 'Not sharing from this phone').waitFor();
+  await captureScreen(page, 'profile-other-phone');
+
+  await getButton(page, /^Not sharing from this phone/).click();
+  await getText(page, 'Sharing').waitFor();
 });
 
 test('profile', async ({ demo, openApp }) => {
