@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { requireSuccess } from '../support/api-client';
 import { test } from '../support/browser/browser-test';
+import { openTaskForm, takePhotos } from '../support/browser/form-page';
 import {
   getButton,
   getDialog,
@@ -10,7 +11,14 @@ import {
   openTab,
   updateDeviceSettings,
 } from '../support/browser/preview-page';
-import { addComment, completeTask, getTaskCard, getTimelineEntries } from '../support/browser/task-page';
+import {
+  addComment,
+  completeTask,
+  fillNote,
+  getTaskCard,
+  getTimelineEntries,
+} from '../support/browser/task-page';
+import { createTestTaskWithForm } from '../support/test-forms';
 import { createTestTask, fetchTaskDetail, patchTask, postStatus } from '../support/test-tasks';
 
 async function openTaskOffline(openApp, team) {
@@ -118,6 +126,43 @@ test('a refused comment can be corrected', async ({ team, openApp }) => {
 
   await expect(getText(page, 'Everything is sent')).toBeVisible();
   expect((await fetchTaskDetail(team.dispatcher, task)).events.at(-1).text).toBe('Pasted text');
+});
+
+test('a completion whose required photo is refused is sent once the photo is retaken', async ({
+  team,
+  openApp,
+}) => {
+  const { task } = await createTestTaskWithForm(team, {
+    fields: [{ key: 'photos', label: 'Photos', type: 'image', required: true }],
+  });
+  const page = await openApp(team.employee);
+  // The server refuses an upload without a multipart body.
+  await page.route('**/media/*/content', (route) => route.continue({ postData: 'damaged' }), { times: 1 });
+  await openTaskForm(page);
+  await takePhotos(page, 1);
+  await getButton(page, 'Done').click();
+  await completeTask(page);
+
+  await getButton(page, '1 change needs your attention').click();
+  await getButton(page, 'Send without this file').click();
+  await getButton(page, 'Correct the form').click();
+  await takePhotos(page, 1);
+  await getButton(page, 'Done').click();
+
+  await expect(getText(page, 'Everything is sent')).toBeVisible();
+  expect((await fetchTaskDetail(team.dispatcher, task)).task.status).toBe('completed');
+});
+
+test('the text and photos of an open sheet survive a restart', async ({ team, openApp }) => {
+  const { page, task } = await openTaskOffline(openApp, team);
+  await getButton(page, 'Complete').click();
+  await fillNote(page, { text: 'Fan replaced', photoCount: 2 });
+
+  await page.reload();
+  await getTaskCard(page, task).click();
+  await getButton(page, 'Unsent draft: comment and 2 photos Review').click();
+
+  await expect(getInput(getSheet(page), 'Comment')).toHaveValue('Fan replaced');
 });
 
 test('the app starts offline with its pending work', async ({ team, openApp }) => {

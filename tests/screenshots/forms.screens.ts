@@ -54,6 +54,26 @@ test('form', async ({ demo, openApp }) => {
   await captureScreen(page, 'photo-viewer');
 });
 
+test('form with a file that is uploading', async ({ demo, openApp }) => {
+  const page = await openApp(demo.maya);
+  await openTaskForm(page);
+  await attachPdf(page, Buffer.alloc(8_000_000));
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Network.enable');
+  await devtools.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 100_000,
+  });
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Finish later').click();
+
+  await getButton(page, /fields filled$/).click();
+  await getText(page, /^Uploading · \d\d%/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'form-uploading');
+});
+
 test('form that the dispatcher changes', async ({ team, openApp }) => {
   const { task } = await createTestTaskWithForm(team);
   const page = await openApp(team.employee, { deviceSettings: { isCameraAllowed: false } });

@@ -104,3 +104,15 @@ test('a failed upload and a refusal', async ({ server, demo, openApp }) => {
   await getButton(page, 'Correct the text').waitFor();
   await captureScreen(page, 'unsent-changes-refused');
 });
+
+test('a sheet that was open when the app was killed', async ({ server, demo, openApp }) => {
+  const { page, task } = await openTaskOffline(server, demo, openApp);
+  await getButton(page, 'Complete').click();
+  await fillNote(page, { text: 'New fan fitted.', photoCount: 2 });
+  await page.reload();
+  await getText(page, 'Unsent draft').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'tasks-unsent-draft');
+
+  await getTaskCard(page, task).click();
+  await captureScreen(page, 'task-unsent-draft');
+});

@@ -3,20 +3,30 @@ import { pickDraftMedia } from '@waypost/mobile/media/pick-media';
 import {
   draftPhotosRemoved,
   formDraftChanged,
+  noteCleared,
+  noteSheetOpened,
+  noteTextChanged,
   selectDraftPhotos,
   selectFormDrafts,
+  selectInterruptedNotes,
+  selectPickerTarget,
 } from '@waypost/mobile/store/drafts-slice';
 import { selectFormValues, selectMissingFields } from '@waypost/mobile/store/form-selectors';
-import { sendFormDrafts } from '@waypost/mobile/store/send-form-drafts';
+import { sendFormDrafts } from '@waypost/mobile/store/send-drafts';
 import { describe, expect, vi } from 'vitest';
 import { requireSuccess } from '../support/api-client';
 import { test } from '../support/api-test';
 import { buildPickedFile, buildPickedPhoto } from '../support/fake-file-services';
-import { startOfflineSession, startPhoneSession, waitFor } from '../support/phone-session';
+import {
+  fetchEmployeeEvents,
+  startOfflineSession,
+  startPhoneSession,
+  waitFor,
+} from '../support/phone-session';
 import { createTestTaskWithForm, createTestTemplate } from '../support/test-forms';
-import { fetchTaskDetail, patchTask, postStatus } from '../support/test-tasks';
+import { createTestTask, fetchTaskDetail, patchTask, postStatus } from '../support/test-tasks';
 
-const PHOTO_TARGET = { type: 'photos', draftKey: 'comment' };
+const PHOTO_TARGET = { type: 'photos', draftKey: 'chat' };
 
 function buildDraft(task, values) {
   return { taskId: task.id, templateVersionId: task.templateVersionId, values, media: [] };
@@ -49,6 +59,17 @@ async function restartWithOpenCamera(phone, target) {
   await phone.restartApp();
 }
 
+/** Starts a phone that was killed while it took a photo for a sheet with the text "Fan replaced". */
+async function startPhoneWithInterruptedNote(server, team) {
+  const task = await createTestTask(team);
+  const phone = await startPhoneSession(server, team.employee);
+  phone.dispatch(noteSheetOpened(task.id));
+  phone.dispatch(noteTextChanged({ taskId: task.id, text: 'Fan replaced' }));
+  await restartWithOpenCamera(phone, { type: 'note', taskId: task.id });
+  await waitFor(() => expect(phone.selectState(selectPickerTarget)).toBeNull());
+  return { task, phone };
+}
+
 async function fetchStoredValues(team, task) {
   const { formResponses } = await fetchTaskDetail(team.dispatcher, task);
   return formResponses.map((response) => response.values);
@@ -67,12 +88,50 @@ describe('an app that is killed while the camera is open', () => {
     ]);
   });
 
-  test("adds the photo to a sheet's earlier photos", async ({ server, team }) => {
+  test("adds the photo to a draft's earlier photos", async ({ server, team }) => {
     const phone = await startPhoneSession(server, team.employee);
     await phone.dispatch(pickDraftMedia(PHOTO_TARGET, 'gallery', 1));
     await restartWithOpenCamera(phone, PHOTO_TARGET);
-    await waitFor(() => expect(phone.selectState(selectDraftPhotos, 'comment')).toHaveLength(2));
+    await waitFor(() => expect(phone.selectState(selectDraftPhotos, 'chat')).toHaveLength(2));
   });
+});
+
+describe('the note of an action sheet that was open when the app was killed', () => {
+  const EXPECTED_COMMENT = { type: 'comment', text: 'Fan replaced', mediaIds: [expect.any(String)] };
+
+  test('keeps its text and photo', async ({ server, team }) => {
+    const { task, phone } = await startPhoneWithInterruptedNote(server, team);
+    expect(phone.selectState(selectInterruptedNotes)).toMatchObject([
+      { taskId: task.id, text: 'Fan replaced', media: [{ kind: 'photo' }] },
+    ]);
+  });
+
+  test('is sent as a comment when the task is reassigned', async ({ server, team }) => {
+    const { task, phone } = await startPhoneWithInterruptedNote(server, team);
+    await requireSuccess(patchTask(team.dispatcher, task, { assigneeId: team.otherEmployee.id }));
+    await phone.refreshTasks();
+    await waitFor(() => expect(phone.selectState(selectInterruptedNotes)).toEqual([]));
+    await phone.waitUntilSent();
+    expect(await fetchEmployeeEvents(team, task)).toMatchObject([EXPECTED_COMMENT]);
+  });
+
+  test('is sent as a comment before the user signs out', async ({ server, team }) => {
+    const { task, phone } = await startPhoneWithInterruptedNote(server, team);
+    await phone.manager.sendUnsentWork();
+    expect(await fetchEmployeeEvents(team, task)).toMatchObject([EXPECTED_COMMENT]);
+  });
+});
+
+test('clearing a submitted note keeps a photo that was added meanwhile', async ({ server, team }) => {
+  const { id: taskId } = await createTestTask(team);
+  const phone = await startPhoneSession(server, team.employee);
+  const submittedNote = { taskId, text: 'At the gate', media: [] };
+  phone.dispatch(noteTextChanged(submittedNote));
+  const media = await phone.dispatch(pickDraftMedia({ type: 'note', taskId }, 'camera', 1));
+
+  phone.dispatch(noteCleared(submittedNote));
+
+  expect(phone.selectState(selectInterruptedNotes)).toEqual([{ taskId, text: '', media }]);
 });
 
 describe('a form draft', () => {

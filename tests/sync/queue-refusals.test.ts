@@ -1,18 +1,22 @@
-import { selectFormDrafts } from '@waypost/mobile/store/drafts-slice';
 import { enqueueFormResponse } from '@waypost/mobile/store/queue/enqueue';
 import {
   mutationDiscarded,
   mutationTextCorrected,
   queuedFileRemoved,
 } from '@waypost/mobile/store/queue/queue-slice';
-import { reopenFormResponse } from '@waypost/mobile/store/queue/reopen-form-response';
 import { expect } from 'vitest';
 import { test } from '../support/api-test';
-import { fetchEmployeeEvents, startPhoneSession, waitFor } from '../support/phone-session';
+import {
+  fetchEmployeeEvents,
+  startOfflineSession,
+  startPhoneSession,
+  waitFor,
+} from '../support/phone-session';
 import { createTestTaskWithForm } from '../support/test-forms';
 import { createTestTask, fetchTaskDetail } from '../support/test-tasks';
 
 const UNSTORABLE_TEXT = 'Pasted \0 text';
+const REQUIRED_NOTES_FORM = { fields: [{ key: 'notes', label: 'Notes', type: 'text', required: true }] };
 
 async function waitForRefusal(phone, code) {
   await waitFor(() => expect(phone.mutations[0].problem).toMatchObject({ type: 'refused', code }));
@@ -24,15 +28,28 @@ function enqueueAnswers(phone, { id, templateVersionId }, values, media) {
 }
 
 test('sends a completion refused with 422 once the form is filled in', async ({ server, team }) => {
-  const { task } = await createTestTaskWithForm(team, {
-    fields: [{ key: 'notes', label: 'Notes', type: 'text', required: true }],
-  });
+  const { task } = await createTestTaskWithForm(team, REQUIRED_NOTES_FORM);
   const phone = await startPhoneSession(server, team.employee);
   await phone.changeStatus(task, 'completed');
   await waitForRefusal(phone, 'form_incomplete');
 
   await enqueueAnswers(phone, task, { notes: 'Fan replaced' });
   await phone.waitUntilSent();
+
+  expect((await fetchTaskDetail(team.dispatcher, task)).task.status).toBe('completed');
+});
+
+test('sends a completion refused with 422 when its answers are queued behind it', async ({
+  server,
+  team,
+}) => {
+  const { task } = await createTestTaskWithForm(team, REQUIRED_NOTES_FORM);
+  const phone = await startOfflineSession(server, team.employee);
+  await phone.changeStatus(task, 'completed');
+  await enqueueAnswers(phone, task, { notes: 'Fan replaced' });
+
+  phone.setOffline(false);
+  await phone.runTimersUntil(() => expect(phone.mutations).toEqual([]));
 
   expect((await fetchTaskDetail(team.dispatcher, task)).task.status).toBe('completed');
 });
@@ -97,17 +114,35 @@ test('removes a missing file from every queued form response', async ({ server, 
   ]);
 });
 
-test('turns refused form answers back into a draft with their files', async ({ server, team }) => {
+test('replaces refused and later form answers with their correction, keeping the files', async ({
+  server,
+  team,
+}) => {
   const { task } = await createTestTaskWithForm(team);
   const phone = await startPhoneSession(server, team.employee);
-  const media = await phone.pickPhotos(1);
-  const values = { photos: [media[0].id], notes: UNSTORABLE_TEXT };
-  await enqueueAnswers(phone, task, values, media);
+  const [photo] = await phone.pickPhotos(1);
+  await enqueueAnswers(phone, task, { notes: UNSTORABLE_TEXT });
+  await enqueueAnswers(phone, task, { notes: UNSTORABLE_TEXT, photos: [photo.id] }, [photo]);
+  await waitForRefusal(phone, 'validation_failed');
 
-  await phone.dispatch(reopenFormResponse(await waitForRefusal(phone, 'validation_failed')));
+  const values = { notes: 'Pasted text', photos: [photo.id] };
+  await enqueueAnswers(phone, task, values);
+  await phone.waitUntilSent();
 
-  expect(phone.selectState(selectFormDrafts)).toMatchObject([{ values, media }]);
-  expect(phone.services.fileStore.files).toHaveLength(1);
+  expect((await fetchTaskDetail(team.dispatcher, task)).formResponses).toMatchObject([{ values }]);
+});
+
+test('sends corrected form answers before the completion that waited for them', async ({ server, team }) => {
+  const { task } = await createTestTaskWithForm(team, REQUIRED_NOTES_FORM);
+  const phone = await startPhoneSession(server, team.employee);
+  await enqueueAnswers(phone, task, { notes: UNSTORABLE_TEXT });
+  await phone.changeStatus(task, 'completed');
+  await waitForRefusal(phone, 'validation_failed');
+
+  await enqueueAnswers(phone, task, { notes: 'Pasted text' });
+  await phone.waitUntilSent();
+
+  expect((await fetchTaskDetail(team.dispatcher, task)).task.status).toBe('completed');
 });
 
 test('delivers the steps after a discarded status change as comments', async ({ server, team }) => {

@@ -17,7 +17,7 @@ export interface PhotoDraft extends PhotoList {
   clearPhotos: () => void;
 }
 
-/** Holds unsent photos under `draftKey`, such as "complete/TASK_ID", across restarts. */
+/** Holds unsent photos under `draftKey`, such as "chat/THREAD_ID", across restarts. */
 export function usePhotoDraft(draftKey: string): PhotoDraft {
   const dispatch = useAppDispatch();
   const photos = useAppSelector((state) => selectDraftPhotos(state, draftKey), shallowEqual);

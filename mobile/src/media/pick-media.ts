@@ -71,9 +71,13 @@ export function recoverPickedPhotos(): AppThunk {
   return async (dispatch, getState, session) => {
     const target = selectPickerTarget(getState());
     if (!target) return;
-    const files = await session.services.mediaPicker.recoverPhotos();
-    const media = await Promise.all(files.map((file) => storeFile(session, file, 'photo')));
-    dispatch(pickerClosed({ target, media }));
+    let media: LocalMedia[] = [];
+    try {
+      const files = await session.services.mediaPicker.recoverPhotos();
+      media = await Promise.all(files.map((file) => storeFile(session, file, 'photo')));
+    } finally {
+      dispatch(pickerClosed({ target, media }));
+    }
     await session.flushStorage();
   };
 }

@@ -40,9 +40,10 @@ const transientReducers = {
   chatStatus: chatStatusSlice.reducer,
 };
 
-const STORAGE_OPTIONS_BY_KEY: Record<string, Pick<PersistConfig<unknown>, 'transforms' | 'whitelist'>> = {
+const STORAGE_OPTIONS_BY_KEY: Record<string, Partial<PersistConfig<unknown>>> = {
   employeeTasks: employeeTasksStorageOptions,
   chat: { transforms: chatStorageTransforms },
+  drafts: { blacklist: ['openNoteTaskIds'] },
 };
 
 export type RootState = StateFromReducersMapObject<

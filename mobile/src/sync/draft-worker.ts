@@ -2,7 +2,7 @@ import { recoverPickedPhotos } from '../media/pick-media';
 import type { SessionWorker, UserSession } from '../session/user-session';
 import { pickerClosed, selectDraftMediaIds } from '../store/drafts-slice';
 import { selectQueuedMedia } from '../store/queue/queue-selectors';
-import { sendAllFormDrafts, sendOrphanedFormDrafts } from '../store/send-form-drafts';
+import { sendAllDrafts, sendOrphanedDrafts } from '../store/send-drafts';
 
 /** Runs only at the start of a session, when no file can be between the file store and its draft. */
 async function deleteUnreferencedFiles({
@@ -28,11 +28,11 @@ export function startDraftWorker(session: UserSession): SessionWorker {
   const stopListening = session.startListening({
     predicate: (action, state, previousState) =>
       pickerClosed.match(action) || state.employeeTasks.cache !== previousState.employeeTasks.cache,
-    effect: () => dispatch(sendOrphanedFormDrafts()),
+    effect: () => dispatch(sendOrphanedDrafts()),
   });
   deleteUnreferencedFiles(session).catch(recordError);
   dispatch(recoverPickedPhotos()).catch(recordError);
-  dispatch(sendOrphanedFormDrafts()).catch(recordError);
+  dispatch(sendOrphanedDrafts()).catch(recordError);
 
-  return { stop: stopListening, sendUnsentWork: () => dispatch(sendAllFormDrafts()) };
+  return { stop: stopListening, sendUnsentWork: () => dispatch(sendAllDrafts()) };
 }

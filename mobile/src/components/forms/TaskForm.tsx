@@ -5,7 +5,7 @@ import { formatCount } from '../../format/text';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { selectHasReplacedForm } from '../../store/form-selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { sendFormDrafts } from '../../store/send-form-drafts';
+import { sendFormDrafts } from '../../store/send-drafts';
 import { Banner, Button, Row, ScrollContent, Text } from '../ui';
 import { FormFields } from './FormFields';
 import { useDraftForm } from './use-draft-form';

@@ -5,6 +5,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Formatter } from '../../format/formatter';
 import { useFormatter } from '../../hooks/use-formatter';
+import { selectInterruptedNote } from '../../store/drafts-slice';
 import { useAppSelector } from '../../store/hooks';
 import { selectTaskMutations } from '../../store/queue/queue-selectors';
 import { DeliveryChip, getDeliveryAppearance } from '../queue/DeliveryChip';
@@ -12,6 +13,8 @@ import { Card, Chip, Icon, Row, spacing, Text, Touchable, type ChipProps } from 
 import { splitAddress } from './split-address';
 import { PRIORITY_APPEARANCES, STATUS_APPEARANCES } from './task-appearance';
 import { PriorityLabel, StatusChip } from './TaskChips';
+
+const UNSENT_DRAFT_APPEARANCE: ChipProps = { label: 'Unsent draft', icon: 'create', color: 'warning' };
 
 interface TaskCardProps {
   task: Task;
@@ -22,14 +25,14 @@ interface TaskCardProps {
   onPress: () => void;
 }
 
-function listNotes({ plannedArrival, failedVisitAt, checkInState }: Task, formatter: Formatter): ChipProps[] {
-  const notes: ChipProps[] = [];
+function listFlags({ plannedArrival, failedVisitAt, checkInState }: Task, formatter: Formatter): ChipProps[] {
+  const flags: ChipProps[] = [];
   if (plannedArrival)
-    notes.push({ label: `Planned ${formatter.formatTime(plannedArrival)}`, icon: 'flag', color: 'accent' });
+    flags.push({ label: `Planned ${formatter.formatTime(plannedArrival)}`, icon: 'flag', color: 'accent' });
   if (checkInState === 'rejected')
-    notes.push({ label: 'Check-in rejected', icon: 'close-circle', color: 'error' });
-  if (failedVisitAt) notes.push({ label: "Couldn't complete", icon: 'hand-left', color: 'error' });
-  return notes;
+    flags.push({ label: 'Check-in rejected', icon: 'close-circle', color: 'error' });
+  if (failedVisitAt) flags.push({ label: "Couldn't complete", icon: 'hand-left', color: 'error' });
+  return flags;
 }
 
 /** One of the employee's tasks. `children` are buttons below it. */
@@ -42,6 +45,7 @@ export function TaskCard({
 }: PropsWithChildren<TaskCardProps>): ReactNode {
   const formatter = useFormatter();
   const firstMutation = useAppSelector((state) => selectTaskMutations(state, task.id)[0]);
+  const interruptedNote = useAppSelector((state) => selectInterruptedNote(state, task.id));
   const isOpen = isOpenStatus(task.status);
   const datePrefix = showsDate
     ? `${formatter.formatDate(formatter.getDate(task.windowStart), 'short')}, `
@@ -49,7 +53,8 @@ export function TaskCard({
   const windowText = datePrefix + formatter.formatWindow(task);
   const distanceText =
     isOpen && position ? formatter.formatDistance(calculateDistanceM(position, task)) : null;
-  const notes = isOpen ? listNotes(task, formatter) : [];
+  const flags = isOpen ? listFlags(task, formatter) : [];
+  if (interruptedNote) flags.push(UNSENT_DRAFT_APPEARANCE);
   const labelParts = [
     task.title,
     STATUS_APPEARANCES[task.status].label,
@@ -58,7 +63,7 @@ export function TaskCard({
     `${PRIORITY_APPEARANCES[task.priority].label} priority`,
     task.address,
     distanceText,
-    ...notes.map(({ label }) => label),
+    ...flags.map(({ label }) => label),
   ];
 
   return (
@@ -95,10 +100,10 @@ export function TaskCard({
             <Text variant="secondary">{distanceText}</Text>
           )}
         </Row>
-        {notes.length > 0 && (
+        {flags.length > 0 && (
           <Row wrap>
-            {notes.map((note) => (
-              <Chip key={note.label} isPlain {...note} />
+            {flags.map((flag) => (
+              <Chip key={flag.label} isPlain {...flag} />
             ))}
           </Row>
         )}

@@ -4,6 +4,7 @@ import { listFormMediaIds } from '@waypost/domain/form-response';
 import type { Task } from '@waypost/domain/task';
 import type { LocalMedia } from '../../services/file-store';
 import type { AppThunk, ThunkExtra } from '../create-store';
+import type { NoteDraft } from '../drafts-slice';
 import { selectEmployeeTask } from '../employee-tasks/task-selectors';
 import type { RootState } from '../root-reducer';
 import {
@@ -30,6 +31,11 @@ function buildFields({ services, clock }: ThunkExtra, media: LocalMedia[]): Muta
 
 function buildTaskFields(session: ThunkExtra, task: Task, media: LocalMedia[]): TaskMutationFields {
   return { ...buildFields(session, media), taskId: task.id, taskLabel: formatTaskLabel(task) };
+}
+
+function selectTaskLabel(state: RootState, taskId: string): string {
+  const task = selectEmployeeTask(state, taskId);
+  return task ? formatTaskLabel(task) : REMOVED_TASK_LABEL;
 }
 
 /** Never the version of a later refetch, which would hide a dispatcher's change from the user. */
@@ -104,25 +110,36 @@ export function enqueueComment(
   return enqueueMutations((session) => [{ ...buildTaskFields(session, task, media), type: 'comment', body }]);
 }
 
+/** Sends the draft as a comment. Also works for a task that has left the phone. */
+export function enqueueNoteDraft({ taskId, text, media }: NoteDraft): AppThunk {
+  return enqueueMutations((session, state) => [
+    {
+      ...buildFields(session, media),
+      type: 'comment',
+      taskId,
+      taskLabel: selectTaskLabel(state, taskId),
+      body: { text: text.trim() },
+    },
+  ]);
+}
+
 /** Also works for a task that has left the phone. */
 export function enqueueFormResponse(
   { taskId, templateVersionId, values }: { taskId: string } & FormResponseMutation['body'],
   newMedia: LocalMedia[] = [],
 ): AppThunk {
   return enqueueMutations((session, state) => {
-    const task = selectEmployeeTask(state, taskId);
-    // The files of an earlier queued response are included, in case the user discards that one.
+    // The files of an earlier queued response are included, in case that one is discarded or replaced.
     const localMedia = [...newMedia, ...selectQueuedMedia(state)];
     const media = listFormMediaIds(values).flatMap(
       (mediaId) => localMedia.find(({ id }) => id === mediaId) ?? [],
     );
-    const taskLabel = task ? formatTaskLabel(task) : REMOVED_TASK_LABEL;
     return [
       {
         ...buildFields(session, media),
         type: 'form_response',
         taskId,
-        taskLabel,
+        taskLabel: selectTaskLabel(state, taskId),
         body: { templateVersionId, values },
       },
     ];

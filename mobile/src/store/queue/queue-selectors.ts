@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { groupItems } from '@waypost/domain/collections';
 import type { LocalMedia } from '../../services/file-store';
+import { selectInterruptedNotes } from '../drafts-slice';
 import type { RootState } from '../root-reducer';
 import type { Conflict } from './conflict';
 import { getOrderingKey, isTaskMutation, type Mutation, type TaskMutation } from './mutation';
@@ -54,8 +55,10 @@ export function selectOpenConflict(state: RootState): Conflict | undefined {
   return state.queue.conflicts.find((conflict) => !conflict.isPostponed);
 }
 
-/** Counts what clearing the phone would discard: queued mutations, form drafts and sets of unsent photos. */
-export function selectUnsentChangeCount({ queue, drafts }: RootState): number {
+/** Counts what clearing the phone would discard: queued mutations, forms, notes and sets of unsent photos. */
+export function selectUnsentChangeCount(state: RootState): number {
+  const { queue, drafts } = state;
   const photoDraftKeys = new Set(drafts.photos.map(({ draftKey }) => draftKey));
-  return queue.mutations.length + drafts.forms.length + photoDraftKeys.size;
+  const draftCount = drafts.forms.length + selectInterruptedNotes(state).length + photoDraftKeys.size;
+  return queue.mutations.length + draftCount;
 }

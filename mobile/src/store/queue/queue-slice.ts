@@ -4,6 +4,7 @@ import { convertToComment, type Conflict } from './conflict';
 import {
   isVersioned,
   listVersionedMutations,
+  type FormResponseMutation,
   type Mutation,
   type MutationProblem,
   type MutationResponse,
@@ -19,6 +20,10 @@ const initialState: QueueState = { mutations: [], conflicts: [] };
 
 function findMutation(state: QueueState, clientId: string): Mutation | undefined {
   return state.mutations.find((mutation) => mutation.clientId === clientId);
+}
+
+function listClientIds(mutations: Mutation[]): string[] {
+  return mutations.map(({ clientId }) => clientId);
 }
 
 function removeMutations(state: QueueState, clientIds: string[]): void {
@@ -41,14 +46,34 @@ function findIncompleteCompletion(state: QueueState, taskId: string): Mutation |
   );
 }
 
-function addMutation(state: QueueState, mutation: Mutation): void {
-  const completion = mutation.type === 'form_response' && findIncompleteCompletion(state, mutation.taskId);
-  if (completion) {
-    // The answers correct the refused completion, so they must not wait behind it.
-    completion.problem = null;
-    state.mutations.splice(state.mutations.indexOf(completion), 0, mutation);
+function listFormResponses({ mutations }: QueueState, taskId: string): FormResponseMutation[] {
+  return mutations
+    .filter((mutation) => mutation.type === 'form_response')
+    .filter((response) => response.taskId === taskId);
+}
+
+/** A completion that was refused for missing answers is tried again after the task's queued answers. */
+function moveResponsesBeforeCompletion(state: QueueState, taskId: string): void {
+  const completion = findIncompleteCompletion(state, taskId);
+  const responses = listFormResponses(state, taskId);
+  if (!completion || responses.length === 0) return;
+  completion.problem = null;
+  removeMutations(state, listClientIds(responses));
+  state.mutations.splice(state.mutations.indexOf(completion), 0, ...responses);
+}
+
+/** A response holds every value of its form, so it replaces a refused one and those queued behind that. */
+function addFormResponse(state: QueueState, response: FormResponseMutation): void {
+  const earlierResponses = listFormResponses(state, response.taskId).filter(
+    ({ body }) => body.templateVersionId === response.body.templateVersionId,
+  );
+  const refusedResponse = earlierResponses.find(({ problem }) => problem?.type === 'refused');
+  if (refusedResponse) {
+    state.mutations.splice(state.mutations.indexOf(refusedResponse), 0, response);
+    removeMutations(state, listClientIds(earlierResponses));
   } else {
-    state.mutations.push(mutation);
+    state.mutations.push(response);
+    moveResponsesBeforeCompletion(state, response.taskId);
   }
 }
 
@@ -66,7 +91,10 @@ export const queueSlice = createSlice({
   initialState,
   reducers: {
     mutationsEnqueued(state, { payload: mutations }: PayloadAction<Mutation[]>) {
-      for (const mutation of mutations) addMutation(state, mutation);
+      for (const mutation of mutations) {
+        if (mutation.type === 'form_response') addFormResponse(state, mutation);
+        else state.mutations.push(mutation);
+      }
     },
     enqueueFailed(state, { payload: clientIds }: PayloadAction<string[]>) {
       removeMutations(state, clientIds);
@@ -79,7 +107,9 @@ export const queueSlice = createSlice({
     },
     mutationBlocked(state, { payload }: PayloadAction<{ clientId: string; problem: MutationProblem }>) {
       const mutation = findMutation(state, payload.clientId);
-      if (mutation) mutation.problem = payload.problem;
+      if (!mutation) return;
+      mutation.problem = payload.problem;
+      if (mutation.type === 'status') moveResponsesBeforeCompletion(state, mutation.taskId);
     },
     failedMutationsResumed(state) {
       for (const mutation of state.mutations) {
@@ -107,10 +137,7 @@ export const queueSlice = createSlice({
       if (!mutation || !isVersioned(mutation)) return;
       // The later status changes depend on the discarded one, but the user has not discarded them.
       const successors = listVersionedMutations(state.mutations, mutation.taskId);
-      convertToComments(
-        state,
-        successors.map((successor) => successor.clientId),
-      );
+      convertToComments(state, listClientIds(successors));
       removeConflict(state, mutation.taskId);
     },
     conflictDetected(state, { payload: conflict }: PayloadAction<Conflict>) {

@@ -1,11 +1,11 @@
 import { MAX_TEXT_LENGTH } from '@waypost/domain/limits';
 import type { Task } from '@waypost/domain/task';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { usePhotoDraft, type PhotoDraft } from '../../../hooks/use-photo-draft';
 import type { LocalMedia } from '../../../services/file-store';
 import { formatTaskLabel } from '../../../store/queue/mutation';
 import { PhotoPicker } from '../../media/PhotoPicker';
 import { Button, FilterChip, playHaptic, Row, Sheet, TextField, type ButtonProps } from '../../ui';
+import { useNoteEditor } from './use-note-editor';
 import { useTaskAction, type TaskAction } from './use-task-action';
 
 /** The text and photos that go with an action. */
@@ -37,11 +37,6 @@ interface NoteSheetProps extends TaskSheetProps {
   prepareAction: (note: Note) => TaskAction | null | Promise<TaskAction | null>;
 }
 
-/** The photos of the task's open sheet. They outlive the sheet only when the app is killed. */
-export function useTaskPhotoDraft(taskId: string): PhotoDraft {
-  return usePhotoDraft(`task/${taskId}`);
-}
-
 /** Takes the text and photos of an action on a task. `children` go above them. */
 export function NoteSheet({
   task,
@@ -55,14 +50,13 @@ export function NoteSheet({
   onClose,
   children,
 }: PropsWithChildren<NoteSheetProps>): ReactNode {
-  const photoDraft = useTaskPhotoDraft(task.id);
-  const [text, setText] = useState('');
+  const { text, photos, photoList, isAddingPhotos, setText, clearNote } = useNoteEditor(task.id);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const note: Note = { text: text.trim(), photos: photoDraft.photos };
+  const note: Note = { text: text.trim(), photos };
   const error = validateNote?.(note);
 
   function closeSheet(): void {
-    photoDraft.clearPhotos();
+    clearNote();
     onClose();
   }
 
@@ -79,7 +73,13 @@ export function NoteSheet({
       subtitle={formatTaskLabel(task)}
       hasUnsavedInput={note.text !== '' || note.photos.length > 0}
       onClose={closeSheet}
-      footer={<Button {...submitButton} isLoading={submission.isRunning} onPress={submission.run} />}
+      footer={
+        <Button
+          {...submitButton}
+          isLoading={submission.isRunning || isAddingPhotos}
+          onPress={submission.run}
+        />
+      }
     >
       {children}
       <TextField
@@ -104,7 +104,7 @@ export function NoteSheet({
           ))}
         </Row>
       )}
-      <PhotoPicker photoList={photoDraft} />
+      <PhotoPicker photoList={photoList} />
     </Sheet>
   );
 }

@@ -8,7 +8,7 @@ import { selectMissingFields } from '../../../store/form-selectors';
 import { useAppSelector } from '../../../store/hooks';
 import { enqueueStatusChange } from '../../../store/queue/enqueue';
 import { formatTaskLabel } from '../../../store/queue/mutation';
-import { sendFormDrafts } from '../../../store/send-form-drafts';
+import { sendFormDrafts } from '../../../store/send-drafts';
 import type { VisitSheetProps } from './VisitSheets';
 
 function MissingFieldsSheet({

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { FormCard } from '../../../components/forms/FormCard';
 import { LocationBanner } from '../../../components/location/LocationBanner';
 import { UnsentChangesBanner } from '../../../components/queue/UnsentChangesBanner';
-import { useTaskPhotoDraft } from '../../../components/tasks/actions/NoteSheet';
 import { TaskTimeline } from '../../../components/tasks/timeline/TaskTimeline';
 import { Banner, Button, Row, SectionHeader } from '../../../components/ui';
-import { formatCount } from '../../../format/text';
+import { formatCount, formatList } from '../../../format/text';
+import { selectInterruptedNote, type NoteDraft } from '../../../store/drafts-slice';
 import type { TaskEntry } from '../../../store/employee-tasks/task-entry';
 import { useAppSelector } from '../../../store/hooks';
 import { selectTaskMutations } from '../../../store/queue/queue-selectors';
@@ -15,14 +15,21 @@ import { TaskContacts, TaskSummary } from './TaskSummary';
 
 interface TaskContentProps {
   entry: TaskEntry;
-  isSheetOpen: boolean;
   onOpenSheet: (name: SheetName) => void;
 }
 
-export function TaskContent({ entry, isSheetOpen, onOpenSheet }: TaskContentProps): ReactNode {
+/** "comment and 2 photos" */
+function describeNote({ text, media }: NoteDraft): string {
+  const parts = [];
+  if (text.trim()) parts.push('comment');
+  if (media.length > 0) parts.push(formatCount(media.length, 'photo'));
+  return formatList(parts);
+}
+
+export function TaskContent({ entry, onOpenSheet }: TaskContentProps): ReactNode {
   const { task, events, checkIns } = entry;
   const mutations = useAppSelector((state) => selectTaskMutations(state, task.id));
-  const draftPhotoCount = useTaskPhotoDraft(task.id).photos.length;
+  const interruptedNote = useAppSelector((state) => selectInterruptedNote(state, task.id));
   const canFailVisit = task.status === 'accepted' || task.status === 'in_progress';
 
   return (
@@ -30,11 +37,11 @@ export function TaskContent({ entry, isSheetOpen, onOpenSheet }: TaskContentProp
       <TaskSummary task={task} />
       <TaskNotice entry={entry} />
       <UnsentChangesBanner taskId={task.id} />
-      {draftPhotoCount > 0 && !isSheetOpen && (
+      {interruptedNote && (
         <Banner
           severity="warning"
-          icon="camera"
-          title={`${formatCount(draftPhotoCount, 'photo')} not added yet`}
+          icon="create"
+          title={`Unsent draft: ${describeNote(interruptedNote)}`}
           actionLabel="Review"
           onPress={() => onOpenSheet('comment')}
         />

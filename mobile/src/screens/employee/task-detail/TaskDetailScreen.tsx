@@ -28,7 +28,7 @@ export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>): ReactNod
     );
     return (
       <TaskLayout task={task} position={position} footer={footer}>
-        <TaskContent entry={entry} isSheetOpen={sheet !== null} onOpenSheet={openSheet} />
+        <TaskContent entry={entry} onOpenSheet={openSheet} />
       </TaskLayout>
     );
   }

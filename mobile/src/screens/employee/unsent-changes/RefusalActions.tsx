@@ -2,13 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { describeRefusal } from '../../../components/queue/describe-mutation';
 import { useDiscardMutation } from '../../../components/queue/use-discard-mutation';
-import { Button, Column, ErrorText, Row, useOverlay } from '../../../components/ui';
-import { useAsyncAction } from '../../../hooks/use-async-action';
+import { Button, Column, ErrorText, Row } from '../../../components/ui';
 import { selectTaskTemplate } from '../../../store/employee-tasks/task-selectors';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { Mutation, Refusal, TaskMutation } from '../../../store/queue/mutation';
 import { mutationRetried, queuedFileRemoved } from '../../../store/queue/queue-slice';
-import { reopenFormResponse } from '../../../store/queue/reopen-form-response';
 import { CorrectTextSheet } from './CorrectTextSheet';
 
 interface RefusalProps {
@@ -22,19 +20,20 @@ function hasOnlyOneFile(mutation: Mutation): boolean {
   return mutation.media.length === 1 && !Object.values(mutation.body).some(Boolean);
 }
 
+/** The answers that the form then sends resolve the refusal. */
 function CorrectFormButton({ mutation }: { mutation: TaskMutation }): ReactNode {
-  const dispatch = useAppDispatch();
+  const { taskId } = mutation;
   const navigation = useNavigation();
-  const { showToast } = useOverlay();
-  const template = useAppSelector((state) => selectTaskTemplate(state, mutation.taskId));
-  const correction = useAsyncAction(
-    async () => {
-      if (mutation.type === 'form_response') await dispatch(reopenFormResponse(mutation));
-      navigation.navigate('Form', { taskId: mutation.taskId, showsMissingFields: true });
-    },
-    (message) => showToast(message, 'error'),
+  const versionId = useAppSelector((state) => selectTaskTemplate(state, taskId)?.versionId);
+  const isFormReplaced = mutation.type === 'form_response' && mutation.body.templateVersionId !== versionId;
+  if (!versionId || isFormReplaced) return null;
+  return (
+    <Button
+      isCompact
+      label="Correct the form"
+      onPress={() => navigation.navigate('Form', { taskId, showsMissingFields: true })}
+    />
   );
-  return template && <Button isCompact label="Correct the form" onPress={correction.run} />;
 }
 
 function CorrectTextButton({ clientId, text }: { clientId: string; text: string }): ReactNode {
