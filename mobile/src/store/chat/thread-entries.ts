@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { getSenderRole, type Message } from '@waypost/domain/chat';
 import type { User } from '@waypost/domain/user';
 import { selectUser } from '../account-slice';
@@ -18,9 +18,15 @@ export interface ThreadEntry extends Pick<
   delivery: Delivery | null;
 }
 
+/** An unchanged message keeps its entry object, so that its row does not render again. */
+const addDelivery = weakMapMemoize((message: Message, delivery: Delivery | null): ThreadEntry => ({
+  ...message,
+  delivery,
+}));
+
 function buildStoredEntry(message: Message, user: User, otherSideReadSequenceNumber: number): ThreadEntry {
-  if (getSenderRole(message) !== user.role) return { ...message, delivery: null };
-  return { ...message, delivery: message.sequenceNumber <= otherSideReadSequenceNumber ? 'read' : 'sent' };
+  if (getSenderRole(message) !== user.role) return addDelivery(message, null);
+  return addDelivery(message, message.sequenceNumber <= otherSideReadSequenceNumber ? 'read' : 'sent');
 }
 
 function getQueuedDelivery({ problem }: MessageMutation): Delivery {
