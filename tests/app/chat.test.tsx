@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MESSAGE_PAGE_SIZE } from '@waypost/domain/chat';
-import * as messageBubble from '@waypost/mobile/components/chat/MessageBubble';
 import { FakeNotificationService } from '@waypost/preview/fake-notification-service';
 import { SETTINGS_URL } from '@waypost/preview/fake-device-services';
 import { createTestTeam, enterText, pressButton, renderApp, SERVER_URL } from '../support/jest/render-app';

@@ -2,23 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { InviteTeamButton } from '../../components/account/InviteTeamButton';
 import { NotificationsBanner } from '../../components/chat/NotificationsBanner';
 import { ThreadRow, ThreadRowSkeleton } from '../../components/chat/ThreadRow';
 import { ThreadsGate } from '../../components/chat/ThreadsGate';
 import { TabHeader } from '../../components/layout/ScreenHeaders';
-import {
-  Button,
-  EmptyState,
-  PullToRefresh,
-  Screen,
-  SearchField,
-  spacing,
-  useBottomInset,
-} from '../../components/ui';
+import { EmptyState, PullToRefresh, Screen, SearchField, spacing, useBottomInset } from '../../components/ui';
 import { matchesSearch } from '../../format/search';
 import { formatCount } from '../../format/text';
 import { useNow } from '../../hooks/use-now';
-import { selectCompany, selectUser } from '../../store/account-slice';
+import { selectCompany } from '../../store/account-slice';
 import { selectThreadSummaries, selectUnreadMessageCount } from '../../store/chat/chat-selectors';
 import { refreshThreads } from '../../store/chat/chat-thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -36,20 +29,13 @@ function ThreadListSkeleton(): ReactNode {
 }
 
 function NoEmployees(): ReactNode {
-  const navigation = useNavigation();
-  const { isAdmin } = useAppSelector(selectUser);
   return (
     <EmptyState
       icon="chatbubbles-outline"
       title="No one to message yet"
       message="Each employee gets a chat here once an admin has invited them."
     >
-      {isAdmin && (
-        <Button
-          label="Invite your team"
-          onPress={() => navigation.navigate('DispatcherTabs', { screen: 'Team' })}
-        />
-      )}
+      <InviteTeamButton />
     </EmptyState>
   );
 }
