@@ -39,6 +39,21 @@ describe('groups', () => {
     expect(listKeys({ startHour: -24, endHour: 1 })).toEqual(['2030-01-08']);
   });
 
+  test('use the planned date within a window of several days', () => {
+    const plannedArrival = addMilliseconds(NOW, 48 * HOUR_MS);
+    expect(listKeys({ endHour: 72, plannedArrival })).toEqual(['2030-01-10']);
+  });
+
+  test('ignore a planned date after the window', () => {
+    const plannedArrival = addMilliseconds(NOW, 13 * HOUR_MS);
+    expect(listKeys({ endHour: 1, plannedArrival })).toEqual(['2030-01-08']);
+  });
+
+  test("count a task completed before its planned date as today's", () => {
+    const plannedArrival = addMilliseconds(NOW, 48 * HOUR_MS);
+    expect(listKeys({ endHour: 72, plannedArrival, status: 'completed' })).toEqual(['2030-01-08']);
+  });
+
   test('do not count a completed task as overdue', () => {
     expect(listKeys({ startHour: -24, status: 'completed' })).toEqual(['2030-01-08']);
   });

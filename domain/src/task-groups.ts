@@ -20,11 +20,17 @@ function compareTasks(first: Task, second: Task): number {
   );
 }
 
+/** A window can span several dates, and a plan then chooses one of them. */
+function getVisitTime(task: Task): string {
+  const plannedTime = getPlannedTime(task);
+  return isOpenStatus(task.status) && plannedTime <= task.windowEnd ? plannedTime : task.windowStart;
+}
+
 /** Orders an employee's tasks as today, overdue, then each later date. */
 export function groupTasksByDate(tasks: Task[], now: Date, timezone: string): TaskGroup[] {
   const today = getLocalDate(now, timezone);
   const tasksByKey = groupItems(tasks, (task) => {
-    const date = getLocalDate(task.windowStart, timezone);
+    const date = getLocalDate(getVisitTime(task), timezone);
     if (date >= today) return date;
     // An earlier task counts as today's while its window is open, and after it has been finished.
     return isOpenStatus(task.status) && new Date(task.windowEnd) < now ? OVERDUE_GROUP_KEY : today;
