@@ -56,7 +56,7 @@ function findInsertionPosition(state: SearchState, stop: Stop, random: Random): 
   return best.previous;
 }
 
-/** Inserts each of `stops` that fits, in order. Gives up once the result can only be rejected. */
+/** Inserts each of `stops` that fits, in order. Returns early once rejection is certain. */
 export function recreateRoutes(state: SearchState, stops: Stop[], maxCost: number, random: Random): void {
   const canReducePenalty = state.committedPenalty > 0;
   for (const stop of stops) {

@@ -57,28 +57,30 @@ function exchangeTails(state: SearchState, first: Cut, second: Cut): void {
   state.setStops(second.route, newSecondStops);
 }
 
+/** Pairs the first cut with the second, or sometimes with the start of a random route. */
+function exchangeTailsAtCuts(state: SearchState, cuts: Cut[], random: Random): void {
+  const firstCut = cuts[0];
+  // An exchange with an empty route splits a route in two, which greedy insertion rarely does.
+  const secondCut = random.drawBoolean(RANDOM_ROUTE_PROBABILITY)
+    ? { route: random.drawItem(state.routes), index: 0 }
+    : cuts[1];
+  if (firstCut && secondCut && firstCut.route !== secondCut.route) exchangeTails(state, firstCut, secondCut);
+}
+
 /** Removes strings from the routes near a random job. Returns them with some unassigned stops nearby. */
 export function ruinRoutes(state: SearchState, random: Random): Stop[] {
   const stringCount = random.drawInteger(1, MAX_STRING_COUNT);
   const { neighbors } = random.drawItem(state.stops);
-  const unassignedStops =
+  const stopsToInsert =
     state.penalty > 0 ? neighbors.filter((stop) => stop.route === null).slice(0, MAX_RETRIED_STOP_COUNT) : [];
 
   const cuts: Cut[] = [];
   for (const stop of neighbors) {
     if (stop.route === null || stop.route.isModified) continue;
-    cuts.push(removeString(state, stop.route, stop, unassignedStops, random));
+    cuts.push(removeString(state, stop.route, stop, stopsToInsert, random));
     if (cuts.length === stringCount) break;
   }
 
-  if (random.drawBoolean(TAIL_EXCHANGE_PROBABILITY)) {
-    const firstCut = cuts[0];
-    // An exchange with an empty route splits a route in two, which greedy insertion rarely does.
-    const secondCut = random.drawBoolean(RANDOM_ROUTE_PROBABILITY)
-      ? { route: random.drawItem(state.routes), index: 0 }
-      : cuts[1];
-    if (firstCut && secondCut && firstCut.route !== secondCut.route)
-      exchangeTails(state, firstCut, secondCut);
-  }
-  return unassignedStops;
+  if (random.drawBoolean(TAIL_EXCHANGE_PROBABILITY)) exchangeTailsAtCuts(state, cuts, random);
+  return stopsToInsert;
 }

@@ -37,6 +37,7 @@ function isBetterThan(state: SearchState, penalty: number, cost: number): boolea
 
 /** Returns whether the new solution was accepted. */
 function runIteration(state: SearchState, temperature: number, random: Random): boolean {
+  // The Metropolis criterion, drawn in advance so that recreateRoutes can return early.
   const maxCost = state.getCost() - temperature * Math.log(random.drawFraction());
   const stops = ruinRoutes(state, random);
   sortByRandomCriterion(stops, random);

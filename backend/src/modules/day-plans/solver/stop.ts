@@ -56,6 +56,7 @@ export function createJobStop(matrix: Int32Array[], job: Job, jobIndex: number):
   });
 }
 
+/** The start or the end of a route, with `time` as its departure or its deadline. */
 export function createTerminalStop(matrix: Int32Array[], locationIndex: number, time: number): Stop {
   const emptyJob: Job = {
     locationIndex,
