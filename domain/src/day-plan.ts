@@ -164,10 +164,8 @@ export function getPlanTask(plan: Pick<DayPlan, 'tasks'>, taskId: string): PlanT
 
 export function buildApplyRequest(
   plan: Pick<DayPlan, 'routes' | 'tasks'>,
-  clientId: string,
-): ApplyDayPlanRequest {
+): Omit<ApplyDayPlanRequest, 'clientId'> {
   return {
-    clientId,
     routes: plan.routes.map(({ userId, stops }) => ({
       userId,
       stops: stops.map(({ taskId, plannedArrival }) => ({

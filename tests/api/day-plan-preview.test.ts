@@ -2,7 +2,7 @@ import { dayPlanSchema } from '@waypost/domain/day-plan';
 import { offsetPoint } from '@waypost/domain/geo';
 import { MAX_DAY_PLAN_TASK_COUNT } from '@waypost/domain/limits';
 import { addDays } from '@waypost/domain/time';
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { buildErrorResponse, requireSuccess } from '../support/api-client';
 import { test } from '../support/api-test';
 import {
@@ -249,5 +249,21 @@ describe('refusals', () => {
       Array(MAX_DAY_PLAN_TASK_COUNT).fill({}),
     );
     expect(await postPlanPreview(team)).toMatchObject(validationError);
+  });
+
+  test('returns 429 with Retry-After when the planner queue is full', async ({ server, team }) => {
+    const { dayPlanner } = server.context;
+    let earlierPlans;
+    // Fills the 2 threads and the 8 queue entries in the request's own tick, so that no plan finishes first.
+    vi.spyOn(dayPlanner, 'planDay').mockImplementationOnce((input) => {
+      earlierPlans = Promise.allSettled(Array.from({ length: 10 }, () => dayPlanner.planDay(input)));
+      return dayPlanner.planDay(input);
+    });
+
+    const response = await postPlanPreview(team);
+    await earlierPlans;
+
+    expect(response).toMatchObject(buildErrorResponse(429, 'rate_limited'));
+    expect(response.headers.get('retry-after')).toBe('5');
   });
 });

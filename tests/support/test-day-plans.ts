@@ -50,5 +50,5 @@ export function fetchPlanPreview(team, fields = {}) {
 }
 
 export function postPlan({ dispatcher }, plan, clientId = randomUUID()) {
-  return dispatcher.api.post('/day-plans', buildApplyRequest(plan, clientId));
+  return dispatcher.api.post('/day-plans', { clientId, ...buildApplyRequest(plan) });
 }

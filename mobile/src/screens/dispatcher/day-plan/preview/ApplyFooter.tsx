@@ -28,8 +28,7 @@ export function ApplyFooter({ plan, hasAddedViolations, onApplied }: ApplyFooter
 
   const applying = useAsyncAction(async () => {
     if (hasAddedViolations && !(await requestConfirmation(VIOLATIONS_DIALOG))) return;
-    const { clientId } = addClientId({ routes: plan.routes });
-    const response = await applyDayPlan(buildApplyRequest(plan, clientId)).unwrap();
+    const response = await applyDayPlan(addClientId(buildApplyRequest(plan))).unwrap();
     playHaptic(response.skippedTasks.length > 0 ? 'warning' : 'success');
     onApplied(response);
   });

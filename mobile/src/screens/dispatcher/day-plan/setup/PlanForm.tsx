@@ -16,10 +16,12 @@ import { RoutingFields, ScheduleFields } from './PlanFields';
 import { PlanningState } from './PlanningState';
 
 function describePreviewError(error: unknown): string {
+  const errorCode = getErrorCode(error);
+  if (errorCode === 'rate_limited') return 'Waypost is busy with other plans. Try again in a moment.';
   // The task count is the only rule that the form cannot check itself.
-  return getErrorCode(error) === 'validation_failed'
-    ? `This day can’t be planned. A plan holds up to ${MAX_DAY_PLAN_TASK_COUNT} tasks.`
-    : describeError(error);
+  if (errorCode === 'validation_failed')
+    return `This day can’t be planned. A plan holds up to ${MAX_DAY_PLAN_TASK_COUNT} tasks.`;
+  return describeError(error);
 }
 
 interface PlanFormProps {
