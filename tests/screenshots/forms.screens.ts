@@ -70,7 +70,8 @@ test('form with a file that is uploading', async ({ demo, openApp }) => {
   await getButton(page, 'Finish later').click();
 
   await getButton(page, /fields filled$/).click();
-  await getText(page, /^Uploading · \d\d%/).scrollIntoViewIfNeeded();
+  await getText(page, /^Uploading · \d\d%/).waitFor();
+  await getButton(page, 'Add signature').scrollIntoViewIfNeeded();
   await captureScreen(page, 'form-uploading');
 });
 

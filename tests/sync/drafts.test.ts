@@ -13,6 +13,7 @@ import {
 } from '@waypost/mobile/store/drafts-slice';
 import { selectFormValues, selectMissingFields } from '@waypost/mobile/store/form-selectors';
 import { sendFormDrafts } from '@waypost/mobile/store/send-drafts';
+import { refreshRequested } from '@waypost/mobile/store/sync-actions';
 import { describe, expect, vi } from 'vitest';
 import { requireSuccess } from '../support/api-client';
 import { test } from '../support/api-test';
@@ -164,6 +165,15 @@ describe('a form draft', () => {
     const { task, phone } = await startPhoneWithDraft(server, team);
     await requireSuccess(applyChange(team, task));
     await phone.refreshTasks();
+    await waitFor(async () =>
+      expect(await fetchStoredValues(team, task)).toEqual([{ notes: 'Fan replaced' }]),
+    );
+  });
+
+  test('is sent when the employee becomes a dispatcher', async ({ server, team }) => {
+    const { task, phone } = await startPhoneWithDraft(server, team);
+    await requireSuccess(team.admin.api.patch(`/users/${team.employee.id}`, { role: 'dispatcher' }));
+    phone.dispatch(refreshRequested());
     await waitFor(async () =>
       expect(await fetchStoredValues(team, task)).toEqual([{ notes: 'Fan replaced' }]),
     );

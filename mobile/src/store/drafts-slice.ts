@@ -32,7 +32,7 @@ interface DraftsState {
   notes: NoteDraft[];
   /** The tasks whose action sheet is open. Not persisted. */
   openNoteTaskIds: string[];
-  /** Set while the camera or gallery is open, during which Android may kill the app. */
+  /** Set from opening a picker until its files are stored. Android may kill the app meanwhile. */
   pickerTarget: MediaTarget | null;
 }
 
@@ -143,6 +143,7 @@ export const draftsSlice = createSlice({
   },
   selectors: {
     selectPickerTarget: (state) => state.pickerTarget,
+    selectIsPickingMedia: (state) => state.pickerTarget !== null,
     selectFormDraft: findFormDraft,
     selectFormDrafts: (state) => state.forms,
     selectNoteDraft: findNoteDraft,
@@ -170,6 +171,7 @@ export const {
 } = draftsSlice.actions;
 export const {
   selectPickerTarget,
+  selectIsPickingMedia,
   selectFormDraft,
   selectFormDrafts,
   selectNoteDraft,

@@ -2,6 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { getFormValue, type FormValues } from '@waypost/domain/form-response';
 import { isOpenStatus } from '@waypost/domain/task-status';
 import { Mutex } from 'async-mutex';
+import { selectUser } from './account-slice';
 import type { AppThunk, ThunkExtra } from './create-store';
 import {
   formDraftRemoved,
@@ -9,7 +10,7 @@ import {
   selectFormDraft,
   selectFormDrafts,
   selectInterruptedNotes,
-  selectPickerTarget,
+  selectIsPickingMedia,
   type FormDraft,
   type NoteDraft,
 } from './drafts-slice';
@@ -50,17 +51,21 @@ function sendMatchingNotes(isMatch: (draft: NoteDraft, state: RootState) => bool
     });
 }
 
-/** True when the server has closed the draft's task, taken it off the list, or given it another form. */
-function isOrphanedForm(draft: FormDraft, { employeeTasks: { cache } }: RootState): boolean {
-  const task = cache.entriesByTaskId[draft.taskId]?.task;
-  if (!task) return cache.isLoaded;
-  return !isOpenStatus(task.status) || task.templateVersionId !== draft.templateVersionId;
+function hasLeftTaskList(state: RootState, taskId: string): boolean {
+  const { isLoaded, entriesByTaskId } = state.employeeTasks.cache;
+  return selectUser(state).role !== 'employee' || (isLoaded && !entriesByTaskId[taskId]);
 }
 
-/** True when the draft's task has left the list, and no picker can still add a photo to the draft. */
+/** True when the server has taken the draft's task off the list, closed it, or given it another form. */
+function isOrphanedForm({ taskId, templateVersionId }: FormDraft, state: RootState): boolean {
+  if (hasLeftTaskList(state, taskId)) return true;
+  const task = state.employeeTasks.cache.entriesByTaskId[taskId]?.task;
+  return task !== undefined && (!isOpenStatus(task.status) || task.templateVersionId !== templateVersionId);
+}
+
+/** False while a picker can still add a photo, so that the note is sent as one comment. */
 function isOrphanedNote({ taskId }: NoteDraft, state: RootState): boolean {
-  const { isLoaded, entriesByTaskId } = state.employeeTasks.cache;
-  return isLoaded && !entriesByTaskId[taskId] && selectPickerTarget(state) === null;
+  return hasLeftTaskList(state, taskId) && !selectIsPickingMedia(state);
 }
 
 /** Moves the task's form drafts into the mutation queue. */

@@ -1,5 +1,6 @@
 import { recoverPickedPhotos } from '../media/pick-media';
 import type { SessionWorker, UserSession } from '../session/user-session';
+import { selectUser } from '../store/account-slice';
 import { pickerClosed, selectDraftMediaIds } from '../store/drafts-slice';
 import { selectQueuedMedia } from '../store/queue/queue-selectors';
 import { sendAllDrafts, sendOrphanedDrafts } from '../store/send-drafts';
@@ -27,7 +28,9 @@ export function startDraftWorker(session: UserSession): SessionWorker {
 
   const stopListening = session.startListening({
     predicate: (action, state, previousState) =>
-      pickerClosed.match(action) || state.employeeTasks.cache !== previousState.employeeTasks.cache,
+      pickerClosed.match(action) ||
+      state.employeeTasks.cache !== previousState.employeeTasks.cache ||
+      selectUser(state).role !== selectUser(previousState).role,
     effect: () => dispatch(sendOrphanedDrafts()),
   });
   deleteUnreferencedFiles(session).catch(recordError);

@@ -3,6 +3,7 @@ import type { FormTemplate } from '@waypost/domain/form-template';
 import { useEffect, type ReactNode } from 'react';
 import { formatCount } from '../../format/text';
 import { useAsyncAction } from '../../hooks/use-async-action';
+import { selectIsPickingMedia } from '../../store/drafts-slice';
 import { selectHasReplacedForm } from '../../store/form-selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { sendFormDrafts } from '../../store/send-drafts';
@@ -22,6 +23,7 @@ export function TaskForm({ taskId, template, showsMissingFields }: TaskFormProps
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const hasReplacedForm = useAppSelector((state) => selectHasReplacedForm(state, taskId));
+  const isPickingMedia = useAppSelector(selectIsPickingMedia);
   const { form, media, pickMedia } = useDraftForm(taskId, template);
   const { errors, submitCount } = form.formState;
   const invalidIndexes = [...template.fields.keys()].filter((index) => errors.inputs?.[index]);
@@ -53,11 +55,19 @@ export function TaskForm({ taskId, template, showsMissingFields }: TaskFormProps
           : 'Saved on this phone as you type'}
       </Text>
       <Row>
-        {isInvalid && <Button flex variant="secondary" label="Finish later" onPress={sendForm.run} />}
+        {isInvalid && (
+          <Button
+            flex
+            variant="secondary"
+            label="Finish later"
+            isDisabled={isPickingMedia}
+            onPress={sendForm.run}
+          />
+        )}
         <Button
           flex
           label="Done"
-          isLoading={sendForm.isRunning}
+          isLoading={sendForm.isRunning || isPickingMedia}
           onPress={() => void form.handleSubmit(sendForm.run)()}
         />
       </Row>

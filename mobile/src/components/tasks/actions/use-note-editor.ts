@@ -8,8 +8,8 @@ import {
   noteSheetClosed,
   noteSheetOpened,
   noteTextChanged,
+  selectIsPickingMedia,
   selectNoteDraft,
-  selectPickerTarget,
 } from '../../../store/drafts-slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 
@@ -28,7 +28,7 @@ interface NoteEditor {
 export function useNoteEditor(taskId: string): NoteEditor {
   const dispatch = useAppDispatch();
   const draft = useAppSelector((state) => selectNoteDraft(state, taskId));
-  const isAddingPhotos = useAppSelector((state) => selectPickerTarget(state)?.type === 'note');
+  const isAddingPhotos = useAppSelector(selectIsPickingMedia);
   const text = draft?.text ?? '';
   const photos = draft?.media ?? [];
 

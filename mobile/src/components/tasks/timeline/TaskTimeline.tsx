@@ -15,7 +15,6 @@ interface TaskTimelineProps {
   checkIns: CheckIn[];
   /** The task's queued mutations. Their events are marked as unsent. */
   mutations?: Mutation[];
-
   /** Gives a "Show on map" button to each event that `isSelectable` accepts. */
   onSelectEvent?: (event: TaskEvent) => void;
   isSelectable?: (event: TaskEvent) => boolean;
@@ -56,7 +55,6 @@ export function TaskTimeline({
             mutation={mutations.find(({ clientId }) => clientId === event.id)}
             now={now}
             isLast={event === events.at(-1)}
-
             onSelect={onSelectEvent && isSelectable(event) ? () => onSelectEvent(event) : undefined}
           />
         ))}
