@@ -10,7 +10,15 @@ const TIMEZONE = 'America/New_York';
 const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 24 } };
 const SMALL_PHONE = { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 0 } };
 
+/** Imitates a 130% system font size. Icons and avatars do not scale, and tab labels stop at 115%. */
+const LARGE_TEXT_CSS = `
+  div[dir='auto']:not([aria-hidden], [aria-hidden] *) { zoom: 1.3; }
+  [role='tab'] div[dir='auto']:not([aria-hidden]) { zoom: 1.15; }
+  input, textarea { font-size: 21px !important; }
+`;
+
 const VARIANTS = [
+  { name: 'large-text', colorScheme: 'dark', css: LARGE_TEXT_CSS, ...SMALL_PHONE },
   { name: 'light-small', colorScheme: 'light', ...SMALL_PHONE },
   { name: 'dark-small', colorScheme: 'dark', ...SMALL_PHONE },
   { name: 'light', colorScheme: 'light', ...LARGE_PHONE },
@@ -72,7 +80,8 @@ function waitForRendering(page) {
 /** Saves the current screen in each theme and size, and checks its contrast and labels. */
 export async function captureScreen(page, screenName: string) {
   const devtools = await page.context().newCDPSession(page);
-  for (const { name, colorScheme, viewport, insets } of VARIANTS) {
+  for (const { name, colorScheme, viewport, insets, css } of VARIANTS) {
+    const styleElement = css && (await page.addStyleTag({ content: css }));
     await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
@@ -81,5 +90,6 @@ export async function captureScreen(page, screenName: string) {
       .soft(await listAccessibilityViolations(page), `Accessibility of ${screenName} (${name})`)
       .toEqual([]);
     await page.screenshot({ path: path.join(process.env.SCREENSHOT_DIRECTORY, name, `${screenName}.png`) });
+    await styleElement?.evaluate((element) => element.remove());
   }
 }
