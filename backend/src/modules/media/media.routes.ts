@@ -8,8 +8,8 @@ import { idParamsSchema } from '@waypost/domain/primitives';
 import type { Response } from 'express';
 import { defineRoute, type Route } from '../../http/route';
 import { sendStream } from '../../http/send-stream';
+import { receiveMediaFile } from './file-upload';
 import { openMedia, reserveMedia, uploadMediaContent, type MediaDownload } from './media.service';
-import { receiveMultipartFile } from './multipart-upload';
 import { THUMBNAIL_MIME } from './photo-decoding';
 
 async function sendDownload(response: Response, download: MediaDownload): Promise<void> {
@@ -42,9 +42,7 @@ export const mediaRoutes: Route[] = [
     multipartField: MEDIA_FIELD_NAME,
     response: mediaResponseSchema,
     handle: (context, { params, request, response }) =>
-      uploadMediaContent(context, params.id, () =>
-        receiveMultipartFile(context.mediaStorage, request, response),
-      ),
+      uploadMediaContent(context, params.id, () => receiveMediaFile(context.mediaStorage, request, response)),
   }),
   defineRoute({
     method: 'get',
