@@ -16,3 +16,7 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
   }
   return chunks;
 }
+
+export function hasUniqueItems(items: string[]): boolean {
+  return new Set(items).size === items.length;
+}

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { hasUniqueItems } from './collections';
 import { pointSchema } from './geo';
 import { MAX_DAY_PLAN_EMPLOYEE_COUNT, MAX_DAY_PLAN_TASK_COUNT } from './limits';
 import {
@@ -13,10 +14,6 @@ import { taskSchema } from './task';
 import { DEFAULT_TRAVEL_MODE, TRAVEL_MODES } from './travel';
 
 export const PLAN_OBJECTIVES = ['least_travel', 'even_workload'] as const;
-
-function hasUniqueItems(items: string[]): boolean {
-  return new Set(items).size === items.length;
-}
 
 export const dayPlanRequestSchema = z
   .object({

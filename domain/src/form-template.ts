@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { hasUniqueItems } from './collections';
 import { MAX_FIELD_ITEM_COUNT, MAX_FIELD_OPTION_COUNT, MAX_TEMPLATE_FIELD_COUNT } from './limits';
 import { createRangeSchema, idSchema, nameSchema } from './primitives';
 
@@ -7,14 +8,10 @@ export type FieldType = (typeof FIELD_TYPES)[number];
 
 const DEFAULT_MAX_ITEMS = 10;
 
-function hasNoDuplicates(items: string[]): boolean {
-  return new Set(items).size === items.length;
-}
-
 const fieldOptionsSchema = z
   .array(nameSchema)
   .max(MAX_FIELD_OPTION_COUNT, `must have at most ${MAX_FIELD_OPTION_COUNT} items`)
-  .refine(hasNoDuplicates, 'must not have duplicates');
+  .refine(hasUniqueItems, 'must not have duplicates');
 
 export const fieldDefinitionSchema = z
   .object({
@@ -40,7 +37,7 @@ export const templateContentSchema = z.object({
     .array(fieldDefinitionSchema)
     .min(1, 'must have at least 1 item')
     .max(MAX_TEMPLATE_FIELD_COUNT, `must have at most ${MAX_TEMPLATE_FIELD_COUNT} items`)
-    .refine((fields) => hasNoDuplicates(fields.map((field) => field.key)), 'must have unique keys'),
+    .refine((fields) => hasUniqueItems(fields.map((field) => field.key)), 'must have unique keys'),
 });
 export type TemplateContent = z.infer<typeof templateContentSchema>;
 

@@ -10,14 +10,10 @@ import type {
 } from './day-plan';
 import type { Point } from './geo';
 import { isOpenStatus } from './task-status';
-import { addMilliseconds, MINUTE_MS, SECOND_MS } from './time';
+import { addMilliseconds, getLaterTimestamp, MINUTE_MS, SECOND_MS } from './time';
 import { estimateTravel } from './travel';
 
 type StopTiming = Pick<PlanStop, 'plannedArrival' | 'plannedDeparture' | 'distanceM' | 'travelSeconds'>;
-
-export function getLaterTimestamp(first: string, second: string): string {
-  return first > second ? first : second;
-}
 
 export function isTaskFixed(task: PlanTask): boolean {
   return isOpenStatus(task.status);

@@ -1,6 +1,6 @@
 // The words for a task's values, shared by the app, the CSV exports and the proof of visit.
 import type { CheckInState } from './check-in';
-import type { Priority } from './task';
+import type { Priority, Task } from './task';
 import type { FailedVisitReason } from './task-event';
 import type { TaskStatus } from './task-status';
 
@@ -35,3 +35,8 @@ export const FAILED_VISIT_LABELS: Record<FailedVisitReason, string> = {
   missing_parts: 'Missing parts',
   other: 'Something else',
 };
+
+/** "#1040 · Replace door seal" */
+export function formatTaskLabel({ number, title }: Pick<Task, 'number' | 'title'>): string {
+  return `#${number} · ${title}`;
+}

@@ -53,3 +53,7 @@ export function addDays(date: string, dayCount: number): string {
 export function addMilliseconds(instant: Date | string, durationMs: number): string {
   return new Date(new Date(instant).getTime() + durationMs).toISOString();
 }
+
+export function getLaterTimestamp(timestamp: string, otherTimestamp: string | null): string {
+  return otherTimestamp !== null && otherTimestamp > timestamp ? otherTimestamp : timestamp;
+}

@@ -8,13 +8,14 @@ import {
 } from '@waypost/domain/day-plan';
 import { findAssignmentViolation } from '@waypost/domain/route-schedule';
 import { isClosedStatus } from '@waypost/domain/task-status';
+import { isAssignable } from '@waypost/domain/user';
 import type { UserContext } from '../../context';
 import { buildEdit } from '../tasks/dispatch-changes';
 import { saveTaskChanges, type TaskChange } from '../tasks/task-changes';
 import { loadTaskReferences, type TaskReferences } from '../tasks/task-references';
 import { lockTasksByIds } from '../tasks/tasks.queries';
 import { loadPlanTasks } from './day-plans.queries';
-import { isActiveEmployee, loadUsers } from './plan-users';
+import { loadUsers } from './plan-users';
 
 interface Assignment extends AppliedStop {
   assigneeId: string;
@@ -53,7 +54,7 @@ export async function applyDayPlan(
   );
   const userIds = routes.map((route) => route.userId);
   const users = await loadUsers(transaction, userIds);
-  const activeEmployeeIds = new Set(users.filter(isActiveEmployee).map((user) => user.id));
+  const activeEmployeeIds = new Set(users.filter(isAssignable).map((user) => user.id));
   const references = await loadTaskReferences(transaction, assignments);
   const tasks = await loadPlanTasks(
     transaction,

@@ -12,7 +12,3 @@ export async function loadUsers(scope: CompanyScope, userIds: string[]): Promise
     return user;
   });
 }
-
-export function isActiveEmployee(user: User): boolean {
-  return user.role === 'employee' && user.active;
-}

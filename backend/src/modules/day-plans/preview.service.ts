@@ -1,13 +1,18 @@
 import type { DayPlan, DayPlanRequest, PlanSettings, RouteStart } from '@waypost/domain/day-plan';
 import { createValidationError } from '@waypost/domain/errors';
 import { MAX_DAY_PLAN_TASK_COUNT } from '@waypost/domain/limits';
-import { getLaterTimestamp } from '@waypost/domain/route-schedule';
-import { convertLocalTime, getEndOfDate, getLocalDate, getStartOfDate } from '@waypost/domain/time';
+import {
+  convertLocalTime,
+  getEndOfDate,
+  getLaterTimestamp,
+  getLocalDate,
+  getStartOfDate,
+} from '@waypost/domain/time';
 import { getFreshPosition } from '@waypost/domain/travel';
-import type { User } from '@waypost/domain/user';
+import { isAssignable, type User } from '@waypost/domain/user';
 import type { UserContext } from '../../context';
 import { listPlannableTasks, loadPlanTasks } from './day-plans.queries';
-import { isActiveEmployee, loadUsers } from './plan-users';
+import { loadUsers } from './plan-users';
 
 function buildSettings(request: DayPlanRequest, timezone: string): PlanSettings {
   return {
@@ -37,7 +42,7 @@ function buildRouteStart(
 
 async function loadEmployees(context: UserContext, employeeIds: string[]): Promise<User[]> {
   const users = await loadUsers(context, employeeIds);
-  const invalidUser = users.find((user) => !isActiveEmployee(user));
+  const invalidUser = users.find((user) => !isAssignable(user));
   if (invalidUser)
     throw createValidationError('employeeIds', `must be active employees, received ${invalidUser.id}`);
   return users;

@@ -1,3 +1,4 @@
+import { getLaterTimestamp } from '@waypost/domain/time';
 import { buildTrack } from '@waypost/domain/track';
 import type { Track } from '@waypost/domain/tracking';
 import type { UserContext } from '../../context';
@@ -6,10 +7,6 @@ import { listTaskEvents } from '../tasks/task-events.queries';
 import { listFixes } from './fixes.queries';
 import { findLastShiftStart } from './shifts.queries';
 import { findPreviousCompletionTime } from './tracks.queries';
-
-function getLaterTime(time: string, otherTime: string | null): string {
-  return otherTime !== null && otherTime > time ? otherTime : time;
-}
 
 /** The assignee's journey to the site and their time there. Empty until the task is accepted. */
 export async function loadTaskTrack(context: UserContext, taskId: string): Promise<Track> {
@@ -24,6 +21,6 @@ export async function loadTaskTrack(context: UserContext, taskId: string): Promi
   const arrivalTime = task.status === 'accepted' ? endTime : (task.checkedInAt ?? endTime);
   const shiftStart = await findLastShiftStart(context, acceptance.userId, arrivalTime);
   const previousCompletionTime = await findPreviousCompletionTime(context, task, arrivalTime);
-  const startTime = [shiftStart, previousCompletionTime].reduce(getLaterTime, acceptance.at);
+  const startTime = [shiftStart, previousCompletionTime].reduce(getLaterTimestamp, acceptance.at);
   return buildTrack(await listFixes(context, acceptance.userId, startTime, endTime));
 }

@@ -2,13 +2,13 @@
 // When the phone cannot store it, the thunk takes the mutation back and rejects.
 import { listFormMediaIds } from '@waypost/domain/form-response';
 import type { Task } from '@waypost/domain/task';
+import { formatTaskLabel } from '@waypost/domain/task-labels';
 import type { LocalMedia } from '../../services/file-store';
 import type { AppThunk, ThunkExtra } from '../create-store';
 import type { NoteDraft } from '../drafts-slice';
 import { selectEmployeeTask } from '../employee-tasks/task-selectors';
 import type { RootState } from '../root-reducer';
 import {
-  formatTaskLabel,
   isVersioned,
   type CheckInMutation,
   type CommentMutation,

@@ -101,8 +101,3 @@ export function isAllowedInStatus(mutation: VersionedMutation, status: TaskStatu
   const trigger = mutation.type === 'check_in' ? 'check_in' : 'request';
   return isTransitionAllowed(status, getTargetStatus(mutation), 'employee', trigger);
 }
-
-/** "#1040 · Replace door seal" */
-export function formatTaskLabel({ number, title }: Pick<Task, 'number' | 'title'>): string {
-  return `#${number} · ${title}`;
-}

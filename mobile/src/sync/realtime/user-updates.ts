@@ -1,5 +1,5 @@
 import type { Position } from '@waypost/domain/tracking';
-import type { User } from '@waypost/domain/user';
+import { isAssignable, type User } from '@waypost/domain/user';
 import { selectThread } from '../../store/chat/chat-selectors';
 import type { AppThunk } from '../../store/create-store';
 import type { RootState } from '../../store/root-reducer';
@@ -27,7 +27,6 @@ export function applyPositions(positions: Position[]): AppThunk<void> {
 /** Whether the thread list no longer describes `user`. A shift change leaves it current. */
 export function isThreadOutdated(state: RootState, user: User): boolean {
   const thread = selectThread(state, user.id);
-  const isActiveEmployee = user.active && user.role === 'employee';
-  if (!thread) return isActiveEmployee;
-  return thread.employeeName !== user.displayName || thread.isReadOnly === isActiveEmployee;
+  if (!thread) return isAssignable(user);
+  return thread.employeeName !== user.displayName || thread.isReadOnly === isAssignable(user);
 }

@@ -1,8 +1,8 @@
 import { MAX_TEXT_LENGTH } from '@waypost/domain/limits';
 import type { Task } from '@waypost/domain/task';
+import { formatTaskLabel } from '@waypost/domain/task-labels';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import type { LocalMedia } from '../../../services/file-store';
-import { formatTaskLabel } from '../../../store/queue/mutation';
 import { PhotoPicker } from '../../media/PhotoPicker';
 import { Button, FilterChip, playHaptic, Row, Sheet, TextField, type ButtonProps } from '../../ui';
 import { useNoteEditor } from './use-note-editor';

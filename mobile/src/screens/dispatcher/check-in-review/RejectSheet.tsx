@@ -1,6 +1,7 @@
-import { MAX_TEXT_LENGTH } from '@waypost/domain/limits';
+import { formatTaskLabel } from '@waypost/domain/task-labels';
 import { useState, type ReactNode } from 'react';
-import { Banner, Button, Sheet, Text, TextField } from '../../../components/ui';
+import { ReasonField } from '../../../components/inputs/ReasonField';
+import { Banner, Button, Sheet, Text } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import type { PendingReview } from './CheckInCard';
 import { useSubmitReview } from './use-submit-review';
@@ -21,7 +22,7 @@ export function RejectSheet({
   return (
     <Sheet
       title="Reject this check-in?"
-      subtitle={`#${task.number} · ${task.title}`}
+      subtitle={formatTaskLabel(task)}
       hasUnsavedInput={reason.trim() !== ''}
       onClose={onClose}
       footer={
@@ -41,13 +42,7 @@ export function RejectSheet({
           ? `The task goes back to Accepted, and ${employeeName} has to check in again.`
           : 'The task has already ended and keeps its status. Its history will show the check-in as rejected.'}
       </Text>
-      <TextField
-        label="Reason (optional)"
-        multiline
-        maxLength={MAX_TEXT_LENGTH}
-        value={reason}
-        onChangeText={setReason}
-      />
+      <ReasonField value={reason} onChangeText={setReason} />
     </Sheet>
   );
 }

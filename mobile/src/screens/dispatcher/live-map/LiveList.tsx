@@ -4,6 +4,7 @@ import type { TeamMember } from '@waypost/domain/user';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, SearchField, SegmentedControl, spacing, Text } from '../../../components/ui';
+import { matchesSearch } from '../../../format/search';
 import type { LiveMapData } from './use-live-map-data';
 
 type ListKind = keyof LiveMapData;
@@ -13,14 +14,13 @@ function listMatches(
   kind: ListKind,
   searchText: string,
 ): (TeamMember | MapTask)[] {
-  const isMatch = (text: string): boolean => text.toLowerCase().includes(searchText.trim().toLowerCase());
   if (kind === 'employees') {
     return employees
-      .filter(({ displayName }) => isMatch(displayName))
+      .filter(({ displayName }) => matchesSearch(displayName, searchText))
       .sort((first, second) => Number(second.shiftOn) - Number(first.shiftOn));
   }
   return tasks
-    .filter(({ number, title, address }) => isMatch(`#${number} ${title} ${address}`))
+    .filter(({ number, title, address }) => matchesSearch(`#${number} ${title} ${address}`, searchText))
     .sort((first, second) => Date.parse(first.windowStart) - Date.parse(second.windowStart));
 }
 

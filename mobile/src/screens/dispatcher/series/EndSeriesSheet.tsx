@@ -1,7 +1,7 @@
-import { MAX_TEXT_LENGTH } from '@waypost/domain/limits';
 import type { Task } from '@waypost/domain/task';
 import { useState, type ReactNode } from 'react';
-import { Banner, Button, ErrorText, Sheet, TextField, useOverlay } from '../../../components/ui';
+import { ReasonField } from '../../../components/inputs/ReasonField';
+import { Banner, Button, ErrorText, Sheet, useOverlay } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useClientId } from '../../../hooks/use-client-id';
 import { useEndSeriesMutation } from '../../../store/series-api';
@@ -41,13 +41,7 @@ export function EndSeriesSheet({ seriesId, task, onClose }: EndSeriesSheetProps)
         severity="warning"
         message="The task stops repeating, and assigned employees are told at once. Earlier and finished visits stay as they are."
       />
-      <TextField
-        label="Reason (optional)"
-        multiline
-        maxLength={MAX_TEXT_LENGTH}
-        value={reason}
-        onChangeText={setReason}
-      />
+      <ReasonField value={reason} onChangeText={setReason} />
     </Sheet>
   );
 }

@@ -17,6 +17,7 @@ import {
   useBottomInset,
 } from '../../../components/ui';
 import { formatSchedule } from '../../../format/schedule';
+import { matchesSearch } from '../../../format/search';
 import { formatCount } from '../../../format/text';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { useNow } from '../../../hooks/use-now';
@@ -38,9 +39,8 @@ function SeriesList({
   const bottomInset = useBottomInset();
   const getReferences = useSeriesReferences();
   const [searchText, setSearchText] = useState('');
-  const searchTerm = searchText.trim().toLowerCase();
   const matches = seriesList.filter(({ title, clientName, address }) =>
-    `${title} ${clientName} ${address}`.toLowerCase().includes(searchTerm),
+    matchesSearch(`${title} ${clientName} ${address}`, searchText),
   );
 
   return (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FieldDefinition } from '@waypost/domain/form-template';
+import { formatTaskLabel } from '@waypost/domain/task-labels';
 import { useState, type ReactNode } from 'react';
 import { NoteSheet, type TaskSheetProps } from '../../../components/tasks/actions/NoteSheet';
 import { Button, Icon, IconTile, ListCard, ListRow, Sheet, Text } from '../../../components/ui';
@@ -7,7 +8,6 @@ import { formatCount } from '../../../format/text';
 import { selectMissingFields } from '../../../store/form-selectors';
 import { useAppSelector } from '../../../store/hooks';
 import { enqueueStatusChange } from '../../../store/queue/enqueue';
-import { formatTaskLabel } from '../../../store/queue/mutation';
 import { sendFormDrafts } from '../../../store/send-drafts';
 import type { VisitSheetProps } from './VisitSheets';
 

@@ -1,4 +1,5 @@
 import type { SkippedTask } from '@waypost/domain/bulk-actions';
+import { formatTaskLabel } from '@waypost/domain/task-labels';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
@@ -42,8 +43,8 @@ function SkippedTaskList({ tasks }: { tasks: SkippedTask[] }): ReactNode {
         severity="warning"
         title={`${formatCount(tasks.length, 'task was', 'tasks were')} left unchanged`}
       />
-      {tasks.slice(0, MAX_LISTED_TASK_COUNT).map(({ id, number, title, reason }) => (
-        <ListRow key={id} title={`#${number} · ${title}`} subtitle={SKIP_REASONS[reason]} />
+      {tasks.slice(0, MAX_LISTED_TASK_COUNT).map((task) => (
+        <ListRow key={task.id} title={formatTaskLabel(task)} subtitle={SKIP_REASONS[task.reason]} />
       ))}
       {tasks.length > MAX_LISTED_TASK_COUNT && (
         <ListRow title={`And ${tasks.length - MAX_LISTED_TASK_COUNT} more`} />

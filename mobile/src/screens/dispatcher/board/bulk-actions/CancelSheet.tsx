@@ -1,6 +1,6 @@
-import { MAX_TEXT_LENGTH } from '@waypost/domain/limits';
 import { useState, type ReactNode } from 'react';
-import { Banner, TextField } from '../../../../components/ui';
+import { ReasonField } from '../../../../components/inputs/ReasonField';
+import { Banner } from '../../../../components/ui';
 import { BulkActionSheet } from './BulkActionSheet';
 import {
   formatActionLabel,
@@ -23,13 +23,7 @@ export function CancelSheet({ tasks, ...callbacks }: SelectionSheetProps): React
       {...callbacks}
     >
       <Banner severity="warning" message="Assigned employees are told at once. This can’t be undone." />
-      <TextField
-        label="Reason (optional)"
-        multiline
-        maxLength={MAX_TEXT_LENGTH}
-        value={reason}
-        onChangeText={setReason}
-      />
+      <ReasonField value={reason} onChangeText={setReason} />
     </BulkActionSheet>
   );
 }
