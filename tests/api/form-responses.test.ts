@@ -7,6 +7,7 @@ import { createTestCompany } from '../support/test-company';
 import {
   createTestTaskWithForm,
   createTestTemplate,
+  fetchFormValues,
   putFormResponse,
   putTemplate,
   TEST_SIGNATURE,
@@ -16,11 +17,6 @@ import { createTestTask, fetchTaskDetail, patchTask, postCheckIn, postStatus } f
 
 const READING_FIELD = { key: 'reading', label: 'Meter reading', type: 'number', required: true };
 const PHOTOS_FIELD = { key: 'photos', label: 'Photos', type: 'image', required: true };
-
-async function fetchStoredValues(team, task) {
-  const { formResponses } = await fetchTaskDetail(team.dispatcher, task);
-  return formResponses.map((response) => response.values);
-}
 
 describe('storing', () => {
   test('shows the dispatcher a value of every field type', async ({ team }) => {
@@ -35,14 +31,14 @@ describe('storing', () => {
       signature: TEST_SIGNATURE,
     };
     await putFormResponse(team.employee, task, values);
-    expect(await fetchStoredValues(team, task)).toEqual([values]);
+    expect(await fetchFormValues(team, task)).toEqual([values]);
   });
 
   test('appends each response', async ({ team }) => {
     const { task } = await createTestTaskWithForm(team);
     await putFormResponse(team.employee, task, { notes: 'First' });
     await putFormResponse(team.employee, task, { notes: 'Second' });
-    expect(await fetchStoredValues(team, task)).toEqual([{ notes: 'First' }, { notes: 'Second' }]);
+    expect(await fetchFormValues(team, task)).toEqual([{ notes: 'First' }, { notes: 'Second' }]);
   });
 
   test('stores one response when clientId is repeated', async ({ team }) => {
@@ -50,7 +46,7 @@ describe('storing', () => {
     const clientId = randomUUID();
     await putFormResponse(team.employee, task, { notes: 'First' }, { clientId });
     await putFormResponse(team.employee, task, { notes: 'Second' }, { clientId });
-    expect(await fetchStoredValues(team, task)).toEqual([{ notes: 'First' }]);
+    expect(await fetchFormValues(team, task)).toEqual([{ notes: 'First' }]);
   });
 
   test("does not raise the task's version", async ({ team }) => {
@@ -81,7 +77,7 @@ describe('storing', () => {
     async (key, { team }) => {
       const { task } = await createTestTaskWithForm(team, { fields: [{ ...READING_FIELD, key }] });
       await putFormResponse(team.employee, task, { [key]: 7 });
-      expect((await fetchStoredValues(team, task)).map(Object.entries)).toEqual([[[key, 7]]]);
+      expect((await fetchFormValues(team, task)).map(Object.entries)).toEqual([[[key, 7]]]);
     },
   );
 });

@@ -6,6 +6,7 @@ import { createTestCompany } from '../support/test-company';
 import {
   createTestTaskWithForm,
   createTestTemplate,
+  fetchTemplates,
   postTemplate,
   putTemplate,
   SERVICE_REPORT_FIELDS,
@@ -13,11 +14,6 @@ import {
 import { buildTaskRequest, createTestTask, fetchTaskDetail } from '../support/test-tasks';
 
 const NOTES_FIELD = { key: 'notes', label: 'Notes', type: 'text', required: false };
-
-async function fetchTemplates(user) {
-  const { templates } = await requireSuccess(user.api.get('/templates'));
-  return templates;
-}
 
 describe('creating', () => {
   test('stores the fields in their order', async ({ team }) => {

@@ -10,11 +10,12 @@ import {
   openTab,
   updateDeviceSettings,
 } from '../support/browser/preview-page';
-import { createTestTemplate, putTemplate, SERVICE_REPORT_FIELDS } from '../support/test-forms';
-
-async function fetchTemplates({ admin }) {
-  return (await requireSuccess(admin.api.get('/templates'))).templates;
-}
+import {
+  createTestTemplate,
+  fetchTemplates,
+  putTemplate,
+  SERVICE_REPORT_FIELDS,
+} from '../support/test-forms';
 
 async function openNewTemplate(team, openApp) {
   const page = await openApp(team.admin);
@@ -58,7 +59,7 @@ test('an admin builds a template with options, a required field and a photo limi
   await getButton(page, 'Done').click();
   await saveTemplate(page);
 
-  expect(await fetchTemplates(team)).toMatchObject([
+  expect(await fetchTemplates(team.admin)).toMatchObject([
     {
       name: 'Roof check',
       fields: [
@@ -82,7 +83,7 @@ test('an admin reorders the fields of a template', async ({ team, openApp }) => 
   await getButton(page, 'Move Work done down').click();
   await saveTemplate(page);
 
-  const [{ fields }] = await fetchTemplates(team);
+  const [{ fields }] = await fetchTemplates(team.admin);
   expect(fields.slice(0, 3).map(({ key }) => key)).toEqual(['photos', 'work', 'temperature']);
 });
 
@@ -92,12 +93,12 @@ test('an admin removes a field', async ({ team, openApp }) => {
   await getButton(page, 'Remove field').click();
   await getButton(getDialog(page), 'Remove').click();
   await saveTemplate(page);
-  expect(await fetchTemplates(team)).toMatchObject([{ fields: SERVICE_REPORT_FIELDS.slice(1) }]);
+  expect(await fetchTemplates(team.admin)).toMatchObject([{ fields: SERVICE_REPORT_FIELDS.slice(1) }]);
 });
 
 test('an admin duplicates a template', async ({ team, openApp }) => {
   await saveTemplate(await chooseTemplateAction(team, openApp, 'Duplicate'));
-  expect(await fetchTemplates(team)).toMatchObject([
+  expect(await fetchTemplates(team.admin)).toMatchObject([
     { name: 'Service report', fields: SERVICE_REPORT_FIELDS },
     { name: 'Service report (copy)', fields: SERVICE_REPORT_FIELDS },
   ]);
@@ -124,20 +125,20 @@ test('a save that fails offline keeps the input for the next attempt', async ({ 
 
   await updateDeviceSettings(page, { isOffline: false });
   await saveTemplate(page);
-  expect(await fetchTemplates(team)).toMatchObject([{ name: 'Repair report' }]);
+  expect(await fetchTemplates(team.admin)).toMatchObject([{ name: 'Repair report' }]);
 });
 
 test("saving over another admin's newer version asks first", async ({ team, openApp }) => {
   const page = await chooseTemplateAction(team, openApp, 'Edit');
   await getInput(page, 'Name').fill('Repair report');
-  const [template] = await fetchTemplates(team);
+  const [template] = await fetchTemplates(team.admin);
   await requireSuccess(putTemplate(team.admin, template, { name: 'Visit notes' }));
 
   await getButton(page, 'Save').click();
   await getButton(getDialog(page), 'Replace it').click();
 
   await getText(page, 'Template saved').waitFor();
-  expect(await fetchTemplates(team)).toMatchObject([{ name: 'Repair report' }]);
+  expect(await fetchTemplates(team.admin)).toMatchObject([{ name: 'Repair report' }]);
 });
 
 test('leaving an edited template asks first', async ({ team, openApp }) => {

@@ -1,25 +1,18 @@
 import { addMilliseconds, convertLocalTime, getLocalDate, MINUTE_MS } from '@waypost/domain/time';
 import {
+  closeSheet,
   getButton,
   getInput,
-  getSheet,
   getText,
   updateDeviceSettings,
 } from '../support/browser/preview-page';
-import { captureScreen, test } from '../support/browser/screenshot-test';
+import { captureScreen, captureSheet, test } from '../support/browser/screenshot-test';
 import { createEmptyTestCompany } from '../support/test-company';
 import { createTestTask, patchTask, postCheckIn, postComment } from '../support/test-tasks';
 
 const ROW_NAME_PATTERN = / priority, /;
 
 const waitForRows = (page) => getButton(page, ROW_NAME_PATTERN).first().waitFor();
-const closeSheet = (page) => getButton(getSheet(page), 'Close').last().click();
-
-async function captureSheet(page, buttonName, screenName) {
-  await getButton(page, buttonName).click();
-  await captureScreen(page, screenName);
-  await closeSheet(page);
-}
 
 test('board', async ({ demo, openApp }) => {
   const page = await openApp(demo.alex);

@@ -1,18 +1,16 @@
 import {
+  closeSheet,
+  confirmPickerValue,
   getButton,
   getInput,
-  getSheet,
   getText,
   openTab,
+  scrollToTop,
   updateDeviceSettings,
-  confirmPickerValue,
 } from '../support/browser/preview-page';
 import { captureScreen, test } from '../support/browser/screenshot-test';
 import { createTestUser } from '../support/test-company';
 import { createTestTask } from '../support/test-tasks';
-
-const closeSheet = (page) => getButton(getSheet(page), 'Close').last().click();
-const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
 test('reports', async ({ demo, openApp }) => {
   const page = await openApp(demo.sam);

@@ -1,11 +1,11 @@
 import { openTaskHistory } from '../support/browser/map-page';
-import { getButton, getText } from '../support/browser/preview-page';
+import { getButton, getText, scrollToTop } from '../support/browser/preview-page';
 import { captureScreen, test } from '../support/browser/screenshot-test';
 import { createInterruptedJourney } from '../support/test-maps';
 import { createTestTask, postComment } from '../support/test-tasks';
 
 function scrollToHeading(page, name) {
-  return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
+  return scrollToTop(page.getByRole('heading', { name }));
 }
 
 test('completed task', async ({ demo, openApp }) => {

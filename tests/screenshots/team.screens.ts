@@ -1,21 +1,6 @@
-import {
-  getButton,
-  getInput,
-  getSheet,
-  getText,
-  openTab,
-  updateDeviceSettings,
-} from '../support/browser/preview-page';
-import { captureScreen, test } from '../support/browser/screenshot-test';
+import { getButton, getInput, getText, openTab, updateDeviceSettings } from '../support/browser/preview-page';
+import { captureScreen, captureSheet, test } from '../support/browser/screenshot-test';
 import { createEmptyTestCompany } from '../support/test-company';
-
-const closeSheet = (page) => getButton(getSheet(page), 'Close').last().click();
-
-async function captureSheet(page, buttonName, screenName) {
-  await getButton(page, buttonName).click();
-  await captureScreen(page, screenName);
-  await closeSheet(page);
-}
 
 test('team', async ({ demo, openApp }) => {
   await demo.alex.api.post('/users', {

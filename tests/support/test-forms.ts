@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { requireSuccess } from './api-client';
-import { createTestTask } from './test-tasks';
+import { createTestTask, fetchTaskDetail } from './test-tasks';
 
 export const TEST_SIGNATURE = 'M80 240L140 90L170 230L230 110L260 235M290 200L360 170L420 215L520 150';
 
@@ -51,4 +51,14 @@ export async function createTestTaskWithForm(team, { fields = SERVICE_REPORT_FIE
   const template = await createTestTemplate(team.admin, { fields });
   const task = await createTestTask(team, { status: 'in_progress', templateId: template.id, ...taskFields });
   return { task, template };
+}
+
+export async function fetchFormValues(team, task) {
+  const { formResponses } = await fetchTaskDetail(team.dispatcher, task);
+  return formResponses.map((response) => response.values);
+}
+
+export async function fetchTemplates(user) {
+  const { templates } = await requireSuccess(user.api.get('/templates'));
+  return templates;
 }

@@ -24,8 +24,8 @@ import {
   startPhoneSession,
   waitFor,
 } from '../support/phone-session';
-import { createTestTaskWithForm, createTestTemplate } from '../support/test-forms';
-import { createTestTask, fetchTaskDetail, patchTask, postStatus } from '../support/test-tasks';
+import { createTestTaskWithForm, createTestTemplate, fetchFormValues } from '../support/test-forms';
+import { createTestTask, patchTask, postStatus } from '../support/test-tasks';
 
 const PHOTO_TARGET = { type: 'photos', draftKey: 'chat' };
 
@@ -71,11 +71,6 @@ async function startPhoneWithInterruptedNote(server, team) {
   return { task, phone };
 }
 
-async function fetchStoredValues(team, task) {
-  const { formResponses } = await fetchTaskDetail(team.dispatcher, task);
-  return formResponses.map((response) => response.values);
-}
-
 describe('an app that is killed while the camera is open', () => {
   test("restores the form's draft with the photo in its field", async ({ server, team }) => {
     const { task, phone } = await startPhoneWithDraft(server, team);
@@ -84,7 +79,7 @@ describe('an app that is killed while the camera is open', () => {
 
     await phone.dispatch(sendFormDrafts(task.id));
     await phone.waitUntilSent();
-    expect(await fetchStoredValues(team, task)).toEqual([
+    expect(await fetchFormValues(team, task)).toEqual([
       { notes: 'Fan replaced', photos: [expect.any(String)] },
     ]);
   });
@@ -165,18 +160,14 @@ describe('a form draft', () => {
     const { task, phone } = await startPhoneWithDraft(server, team);
     await requireSuccess(applyChange(team, task));
     await phone.refreshTasks();
-    await waitFor(async () =>
-      expect(await fetchStoredValues(team, task)).toEqual([{ notes: 'Fan replaced' }]),
-    );
+    await waitFor(async () => expect(await fetchFormValues(team, task)).toEqual([{ notes: 'Fan replaced' }]));
   });
 
   test('is sent when the employee becomes a dispatcher', async ({ server, team }) => {
     const { task, phone } = await startPhoneWithDraft(server, team);
     await requireSuccess(team.admin.api.patch(`/users/${team.employee.id}`, { role: 'dispatcher' }));
     phone.dispatch(refreshRequested());
-    await waitFor(async () =>
-      expect(await fetchStoredValues(team, task)).toEqual([{ notes: 'Fan replaced' }]),
-    );
+    await waitFor(async () => expect(await fetchFormValues(team, task)).toEqual([{ notes: 'Fan replaced' }]));
   });
 
   test('delivers a photo that is taken while the task is cancelled', async ({ server, team }) => {
@@ -188,7 +179,7 @@ describe('a form draft', () => {
 
     closeCamera();
     await waitFor(async () =>
-      expect((await fetchStoredValues(team, task)).at(-1)).toEqual({
+      expect((await fetchFormValues(team, task)).at(-1)).toEqual({
         notes: 'Fan replaced',
         photos: [expect.any(String)],
       }),
@@ -198,7 +189,7 @@ describe('a form draft', () => {
   test('is sent before the user signs out', async ({ server, team }) => {
     const { task, phone } = await startPhoneWithDraft(server, team);
     await phone.manager.sendUnsentWork();
-    expect(await fetchStoredValues(team, task)).toEqual([{ notes: 'Fan replaced' }]);
+    expect(await fetchFormValues(team, task)).toEqual([{ notes: 'Fan replaced' }]);
   });
 
   test('is queued once when two callers send it at the same time', async ({ server, team }) => {

@@ -71,3 +71,12 @@ export async function signInWithCode(page, server, email: string) {
   await getText(page, 'Enter your code').waitFor();
   await getInput(page, 'Sign-in code').fill(server.mailer.getLastCode(email));
 }
+
+export function closeSheet(page) {
+  return getButton(getSheet(page), 'Close').last().click();
+}
+
+/** Scrolls until the element of `locator` is at the top of its container. */
+export function scrollToTop(locator) {
+  return locator.evaluate((element) => element.scrollIntoView());
+}

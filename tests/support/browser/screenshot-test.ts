@@ -5,6 +5,7 @@ import { convertLocalTime, getLocalDate } from '@waypost/domain/time';
 import axe from 'axe-core';
 import { signInTestUser } from '../test-company';
 import { test as browserTest } from './browser-test';
+import { closeSheet, getButton } from './preview-page';
 
 const TIMEZONE = 'America/New_York';
 const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 24 } };
@@ -92,4 +93,10 @@ export async function captureScreen(page, screenName: string) {
     await page.screenshot({ path: path.join(process.env.SCREENSHOT_DIRECTORY, name, `${screenName}.png`) });
     await styleElement?.evaluate((element) => element.remove());
   }
+}
+
+export async function captureSheet(page, buttonName: string | RegExp, screenName: string) {
+  await getButton(page, buttonName).click();
+  await captureScreen(page, screenName);
+  await closeSheet(page);
 }
