@@ -50,11 +50,11 @@ describe('routes', () => {
   });
 
   test('visit tasks in the order of least travel', async ({ team }) => {
-    const far = await createPlannableTask(team, getPointNorth(9));
-    const near = await createPlannableTask(team, getPointNorth(1));
-    const middle = await createPlannableTask(team, getPointNorth(5));
+    const farTask = await createPlannableTask(team, getPointNorth(9));
+    const nearTask = await createPlannableTask(team, getPointNorth(1));
+    const middleTask = await createPlannableTask(team, getPointNorth(5));
     const plan = await fetchPlanPreview(team, { startPoint: TEST_SITE });
-    expect(listTaskIdsByRoute(plan)).toEqual([[near.id, middle.id, far.id]]);
+    expect(listTaskIdsByRoute(plan)).toEqual([[nearTask.id, middleTask.id, farTask.id]]);
   });
 
   test.for([

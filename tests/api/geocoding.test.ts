@@ -10,8 +10,8 @@ const WASHINGTON = { city: 'Washington', region: 'DC', postcode: '20005', lat: 3
 const VADUZ = { city: 'Vaduz', postcode: '9490', lat: 47.14, lng: 9.52 };
 const TRIESENBERG = { city: 'Triesenberg', lat: 47.11, lng: 9.54 };
 
-function buildAddress(number, street, town, northM = 0, eastM = 0) {
-  return { ...town, ...offsetPoint(town, northM, eastM), origin: 'test', number, street };
+function buildAddress(number, street, locality, northM = 0, eastM = 0) {
+  return { ...locality, ...offsetPoint(locality, northM, eastM), origin: 'test', number, street };
 }
 
 const ADDRESSES = {

@@ -118,7 +118,7 @@ describe.each([
 });
 
 /** A small file whose header declares 60,000 × 60,000 pixels, which is 10 GB when decoded. */
-async function createEnormousJpeg() {
+async function createOversizedJpeg() {
   const jpeg = await createTestJpeg({ width: 64, height: 64 });
   const frameHeaderOffset = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
   jpeg.writeUInt16BE(60_000, frameHeaderOffset + 5);
@@ -156,7 +156,7 @@ test.for([
   ['a text file named .jpg', () => uploadContent('photo', 'Not a photo'), 400, 'JPEG, PNG or WebP'],
   [
     'a photo with enormous dimensions',
-    async () => uploadContent('photo', await createEnormousJpeg()),
+    async () => uploadContent('photo', await createOversizedJpeg()),
     400,
     '60000 × 60000',
   ],

@@ -45,7 +45,7 @@ function listOwnerIds(value) {
 }
 
 /** An id in the query is a filter, which gives an empty list instead of 404. */
-function addressesOwnerRecord({ id, body }) {
+function referencesOwnerRecord({ id, body }) {
   return listOwnerIds({ id, body }).length > 0;
 }
 
@@ -127,7 +127,7 @@ describe.each(ROUTE_CASES.filter(({ access }) => access !== 'public'))('$name', 
       const { company, otherEmployee } = owner;
       const request = buildRequest(owner);
       const response = await sendRouteRequest(otherEmployee, name, request);
-      expect(response).toMatchObject(addressesOwnerRecord(request) ? NOT_FOUND_RESPONSE : successResponse);
+      expect(response).toMatchObject(referencesOwnerRecord(request) ? NOT_FOUND_RESPONSE : successResponse);
       expect(listLeakedIds(request, response, [company.id, otherEmployee.id])).toEqual([]);
     });
   }
@@ -146,7 +146,7 @@ describe.each(ROUTE_CASES.filter(({ access }) => access !== 'public'))('$name', 
   test("hides a company's records from another company", async () => {
     const request = buildRequest(owner);
     const response = await sendRouteRequest(otherCompany[userName], name, request);
-    expect(response).toMatchObject(addressesOwnerRecord(request) ? NOT_FOUND_RESPONSE : successResponse);
+    expect(response).toMatchObject(referencesOwnerRecord(request) ? NOT_FOUND_RESPONSE : successResponse);
     expect(listLeakedIds(request, response, await dumpOwnRows())).toEqual([]);
   });
 

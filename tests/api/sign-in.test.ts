@@ -21,9 +21,9 @@ async function signIn(server, email) {
 }
 
 /** Sends the requests in parallel. */
-function postWrongCodes(server, email, count) {
-  const wrongCode = server.mailer.getLastCode(email) === '000000' ? '000001' : '000000';
-  return Promise.all(Array.from({ length: count }, () => postCode(server, email, wrongCode)));
+function postInvalidCodes(server, email, count) {
+  const invalidCode = server.mailer.getLastCode(email) === '000000' ? '000001' : '000000';
+  return Promise.all(Array.from({ length: count }, () => postCode(server, email, invalidCode)));
 }
 
 /** Sends the requests in parallel. */
@@ -91,7 +91,7 @@ describe('POST /auth/verify', () => {
 
   test('refuses a wrong code', async ({ server, team }) => {
     await requestCode(server, team.employee.email);
-    expect(await postWrongCodes(server, team.employee.email, 1)).toMatchObject([INVALID_CODE_RESPONSE]);
+    expect(await postInvalidCodes(server, team.employee.email, 1)).toMatchObject([INVALID_CODE_RESPONSE]);
   });
 
   test('refuses the code of another address', async ({ server, team }) => {
@@ -125,56 +125,56 @@ describe('POST /auth/verify', () => {
 describe('lockout', () => {
   test('accepts the correct code after 4 wrong codes', async ({ server, team }) => {
     const code = await requestCode(server, team.employee.email);
-    await postWrongCodes(server, team.employee.email, 4);
+    await postInvalidCodes(server, team.employee.email, 4);
     expect((await postCode(server, team.employee.email, code)).status).toBe(200);
   });
 
   test('refuses the correct code after 5 wrong codes', async ({ server, team }) => {
     const code = await requestCode(server, team.employee.email);
-    await postWrongCodes(server, team.employee.email, 5);
+    await postInvalidCodes(server, team.employee.email, 5);
     expect(await postCode(server, team.employee.email, code)).toMatchObject(LOCKED_RESPONSE);
   });
 
   test('counts wrong codes across newly requested codes', async ({ server, team }) => {
     const { email } = team.employee;
     await requestCode(server, email);
-    await postWrongCodes(server, email, 3);
+    await postInvalidCodes(server, email, 3);
     const code = await requestCode(server, email);
-    await postWrongCodes(server, email, 2);
+    await postInvalidCodes(server, email, 2);
     expect(await postCode(server, email, code)).toMatchObject(LOCKED_RESPONSE);
   });
 
   test('checks only 5 of 20 parallel wrong codes', async ({ server, team }) => {
     await requestCode(server, team.employee.email);
-    const responses = await postWrongCodes(server, team.employee.email, 20);
+    const responses = await postInvalidCodes(server, team.employee.email, 20);
     expect(responses.filter((response) => response.status === 401)).toHaveLength(5);
   });
 
   test('locks an unknown address too', async ({ server }) => {
     const email = createUniqueEmail();
-    await postWrongCodes(server, email, 5);
+    await postInvalidCodes(server, email, 5);
     expect(await postCodeRequest(server, email)).toMatchObject(LOCKED_RESPONSE);
   });
 
   test('gives the remaining seconds in Retry-After', async ({ server, team }) => {
     server.clock.setTime(new Date());
-    await postWrongCodes(server, team.employee.email, 5);
+    await postInvalidCodes(server, team.employee.email, 5);
     server.clock.advanceTime(5 * MINUTE_MS);
     const { headers } = await postCodeRequest(server, team.employee.email);
     expect(headers.get('Retry-After')).toBe('600');
   });
 
   test('ends after 15 minutes', async ({ server, team }) => {
-    await postWrongCodes(server, team.employee.email, 5);
+    await postInvalidCodes(server, team.employee.email, 5);
     server.clock.advanceTime(15 * MINUTE_MS);
     expect((await signIn(server, team.employee.email)).status).toBe(200);
   });
 
   test('resets the count of wrong codes on sign-in', async ({ server, team }) => {
     const { email } = team.employee;
-    await postWrongCodes(server, email, 4);
+    await postInvalidCodes(server, email, 4);
     await signIn(server, email);
-    await postWrongCodes(server, email, 4);
+    await postInvalidCodes(server, email, 4);
     expect((await signIn(server, email)).status).toBe(200);
   });
 });

@@ -3,7 +3,7 @@ import { requireSuccess } from '../support/api-client';
 import { test } from '../support/browser/browser-test';
 import { openTaskHistory } from '../support/browser/map-page';
 import { getButton, getInput, getSheet, getText } from '../support/browser/preview-page';
-import { createInterruptedJourney } from '../support/test-maps';
+import { createTaskWithTrackGap } from '../support/test-maps';
 import { createTestTask, postCheckIn, postComment } from '../support/test-tasks';
 
 async function openTask(openApp, team, task) {
@@ -22,7 +22,7 @@ test('draws the track with its gap, and leaves the gap out of the distance', asy
   team,
   openApp,
 }) => {
-  const page = await openTask(openApp, team, await createInterruptedJourney(server, team));
+  const page = await openTask(openApp, team, await createTaskWithTrackGap(server, team));
   await expect(page.getByLabel('Travelled: 1.6 km')).toBeVisible();
   await expect(page.getByLabel('Route map').locator('polyline')).toHaveCount(2);
 });

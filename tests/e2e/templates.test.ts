@@ -33,7 +33,7 @@ async function chooseTemplateAction(team, openApp, actionName) {
   return page;
 }
 
-async function startField(page, label, typeName) {
+async function fillNewField(page, label, typeName) {
   await getButton(page, 'Add field').click();
   await getInput(page, 'Label').fill(label);
   await page.getByRole('radio', { name: typeName }).click();
@@ -50,10 +50,10 @@ test('an admin builds a template with options, a required field and a photo limi
 }) => {
   const page = await openNewTemplate(team, openApp);
   await getInput(page, 'Name').fill('Roof check');
-  await startField(page, 'Condition', 'Choice');
+  await fillNewField(page, 'Condition', 'Choice');
   await getInput(page, 'Options').fill('Good\n\n Leaking \nGood');
   await getButton(page, 'Done').click();
-  await startField(page, 'Roof photos', 'Photos');
+  await fillNewField(page, 'Roof photos', 'Photos');
   await getInput(page, 'Most photos allowed').fill('3');
   await page.getByRole('switch', { name: 'Required' }).click();
   await getButton(page, 'Done').click();
@@ -72,7 +72,7 @@ test('an admin builds a template with options, a required field and a photo limi
 
 test('a choice field needs an option', async ({ team, openApp }) => {
   const page = await openNewTemplate(team, openApp);
-  await startField(page, 'Condition', 'Choice');
+  await fillNewField(page, 'Condition', 'Choice');
   await getButton(page, 'Done').click();
   await expect(getText(page, 'Add at least one option')).toBeVisible();
 });

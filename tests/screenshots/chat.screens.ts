@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { drawSitePicture } from '@waypost/dev-server/seed/site-pictures';
+import { drawSitePhoto } from '@waypost/dev-server/seed/site-pictures';
 import sharp from 'sharp';
 import { getButton, getInput, getText, openTab, updateDeviceSettings } from '../support/browser/preview-page';
 import { captureScreen, test } from '../support/browser/screenshot-test';
@@ -9,7 +9,7 @@ import { sendTestMessages } from '../support/test-socket';
 const LONG_NAME = 'Александра Константиновна Преображенская-Рождественская';
 
 async function attachPhoto(page) {
-  const buffer = await sharp(Buffer.from(drawSitePicture('condenser')))
+  const buffer = await sharp(Buffer.from(drawSitePhoto('condenser')))
     .jpeg()
     .toBuffer();
   const fileChooser = page.waitForEvent('filechooser');

@@ -1,7 +1,7 @@
 import { openTaskHistory } from '../support/browser/map-page';
 import { getButton, getText, scrollToTop } from '../support/browser/preview-page';
 import { captureScreen, test } from '../support/browser/screenshot-test';
-import { createInterruptedJourney } from '../support/test-maps';
+import { createTaskWithTrackGap } from '../support/test-maps';
 import { createTestTask, postComment } from '../support/test-tasks';
 
 function scrollToHeading(page, name) {
@@ -44,7 +44,7 @@ test('declined task', async ({ team, openApp }) => {
 
 test('failed visit with a gap in the route', async ({ server, team, openApp }) => {
   const title = 'Ежеквартальное техническое обслуживание холодильных камер склада';
-  const task = await createInterruptedJourney(server, team, { title, priority: 'urgent' });
+  const task = await createTaskWithTrackGap(server, team, { title, priority: 'urgent' });
   await postComment(team.employee, task, { failedVisitReason: 'no_access' });
   const page = await openApp(team.dispatcher);
   await openTaskHistory(page, title);

@@ -38,7 +38,7 @@ export async function populateCity(server, team, { employeeCount, taskCount }) {
 }
 
 /** A task in progress whose track has two segments of 800 m, with 10 min between them. */
-export async function createInterruptedJourney(server, team, taskFields = {}) {
+export async function createTaskWithTrackGap(server, team, taskFields = {}) {
   const startTime = getTimeMinutesAgo(server, 20);
   server.clock.setTime(startTime);
   const task = await createTestTask(team, { status: 'accepted', ...taskFields });

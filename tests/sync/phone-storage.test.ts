@@ -9,11 +9,11 @@ import { fetchEmployeeEvents, startOfflineSession, startPhoneSession } from '../
 import { createTestTaskWithForm } from '../support/test-forms';
 import { createTestTask } from '../support/test-tasks';
 
-/** Runs `interfere` before each call of `methodName` for the slice `sliceKey`. Returns the spy. */
-function interceptStorage({ storage }, methodName, sliceKey, interfere) {
+/** Runs `beforeCall` before each call of `methodName` for the slice `sliceKey`. Returns the spy. */
+function interceptStorage({ storage }, methodName, sliceKey, beforeCall) {
   const callMethod = storage[methodName];
   return vi.spyOn(storage, methodName).mockImplementation(async (key, value) => {
-    if (key.endsWith(`persist:${sliceKey}`)) await interfere();
+    if (key.endsWith(`persist:${sliceKey}`)) await beforeCall();
     return callMethod(key, value);
   });
 }

@@ -64,10 +64,10 @@ const DISPATCHER_ACTIONS = {
 function answerConflict(phone) {
   const conflict = phone.selectState(selectOpenConflict);
   if (!conflict) return;
-  const canSendAgain = phone.mutations.some(
+  const canResubmit = phone.mutations.some(
     ({ taskId, problem }) => taskId === conflict.taskId && problem?.type === 'conflict',
   );
-  phone.dispatch(canSendAgain ? conflictResubmitted(conflict) : conflictAcknowledged(conflict.taskId));
+  phone.dispatch(canResubmit ? conflictResubmitted(conflict) : conflictAcknowledged(conflict.taskId));
 }
 
 const PHONE_EVENTS = {
@@ -79,8 +79,8 @@ const PHONE_EVENTS = {
   answerConflict,
 };
 
-function pickKey(object, ...moreLikelyKeys) {
-  return fc.constantFrom(...Object.keys(object), ...moreLikelyKeys);
+function pickKey(object, ...weightedKeys) {
+  return fc.constantFrom(...Object.keys(object), ...weightedKeys);
 }
 
 const taskIndex = fc.nat(TASK_COUNT - 1);

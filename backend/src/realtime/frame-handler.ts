@@ -16,7 +16,7 @@ import type { SubscriberRegistry } from './subscriber-registry';
 /** Leaves most of the connection pool to messages and requests while thousands of phones reconnect. */
 const MAX_CONCURRENT_AUTHENTICATION_COUNT = 4;
 
-const clientIdHolderSchema = z.object({ clientId: idSchema });
+const frameWithClientIdSchema = z.object({ clientId: idSchema });
 
 function parseJson(frameText: string): unknown {
   try {
@@ -91,7 +91,7 @@ export function createFrameHandler(context: ServerContext, registry: SubscriberR
       connection.closeWithError(error);
       return;
     }
-    const clientId = clientIdHolderSchema.safeParse(input).data?.clientId;
+    const clientId = frameWithClientIdSchema.safeParse(input).data?.clientId;
     connection.sendFrame({ type: 'error', clientId, error: error.toJSON() });
   }
 

@@ -1,4 +1,4 @@
-import { drawSitePicture, PICTURE_NAMES } from '@waypost/dev-server/seed/site-pictures';
+import { drawSitePhoto, PHOTO_NAMES } from '@waypost/dev-server/seed/site-pictures';
 import { MAX_PHOTO_EDGE_PX } from '@waypost/domain/limits';
 import type { MediaPicker, PickedFile } from '@waypost/mobile/services/media-picker';
 import type { FakeDevice } from './fake-device';
@@ -40,8 +40,8 @@ export class BrowserMediaPicker implements MediaPicker {
   }
 
   async takePhoto(): Promise<PickedFile[]> {
-    const pictureName = PICTURE_NAMES[this.photoCount++ % PICTURE_NAMES.length] ?? PICTURE_NAMES[0];
-    return [await compressPhoto(new Blob([drawSitePicture(pictureName)], { type: 'image/svg+xml' }))];
+    const photoName = PHOTO_NAMES[this.photoCount++ % PHOTO_NAMES.length] ?? PHOTO_NAMES[0];
+    return [await compressPhoto(new Blob([drawSitePhoto(photoName)], { type: 'image/svg+xml' }))];
   }
 
   async pickPhotos(maxCount: number): Promise<PickedFile[]> {

@@ -1,4 +1,4 @@
-import { drawSitePicture, PICTURE_NAMES } from '@waypost/dev-server/seed/site-pictures';
+import { drawSitePhoto, PHOTO_NAMES } from '@waypost/dev-server/seed/site-pictures';
 import sharp from 'sharp';
 import { chooseFiles } from './form-page';
 import { getButton, getInput, getSheet, getText } from './preview-page';
@@ -16,10 +16,10 @@ export function getTimelineEntries(page) {
 export async function fillNote(page, { text = '', photoCount = 0 }) {
   await getInput(getSheet(page), /^(Comment|Reason)/).fill(text);
   if (photoCount === 0) return;
-  const files = PICTURE_NAMES.slice(0, photoCount).map(async (name) => ({
+  const files = PHOTO_NAMES.slice(0, photoCount).map(async (name) => ({
     name: `${name}.jpg`,
     mimeType: 'image/jpeg',
-    buffer: await sharp(Buffer.from(drawSitePicture(name)))
+    buffer: await sharp(Buffer.from(drawSitePhoto(name)))
       .jpeg()
       .toBuffer(),
   }));

@@ -20,7 +20,7 @@ const LOCKOUT_DURATION_MS = 15 * MINUTE_MS;
 const MAX_CODES_PER_WINDOW = 5;
 const CODE_WINDOW_MS = 15 * MINUTE_MS;
 
-function hashCode({ config }: ServerContext, email: string, code: string): Buffer {
+function hashSignInCode({ config }: ServerContext, email: string, code: string): Buffer {
   return createHmac('sha256', config.authSecret).update(`${email}:${code}`).digest();
 }
 
@@ -92,7 +92,7 @@ export async function requestSignInCode(context: ServerContext, email: string): 
     assertNotLocked(state, now);
     await updateSignInState(database, {
       ...state,
-      codeHash: hashCode(context, email, code),
+      codeHash: hashSignInCode(context, email, code),
       codeExpiresAt: addMilliseconds(now, SIGN_IN_CODE_TTL_MINUTES * MINUTE_MS),
       codeRequestTimes: appendCodeRequestTime(state, now),
     });
@@ -120,7 +120,7 @@ export async function verifySignInCode(
     assertNotLocked(state, now);
 
     const user = await findActiveUserByEmail(database, email);
-    if (!isCodeValid(state, hashCode(context, email, code), now) || !user) {
+    if (!isCodeValid(state, hashSignInCode(context, email, code), now) || !user) {
       await updateSignInState(database, recordFailedAttempt(state, now));
       return null;
     }

@@ -28,7 +28,7 @@ async function getTemplateVersion(context: UserContext, versionId: string | null
   return template;
 }
 
-function assertImageFieldsHoldPhotos(fields: FieldDefinition[], values: FormValues, media: Media[]): void {
+function assertImageFieldsContainPhotos(fields: FieldDefinition[], values: FormValues, media: Media[]): void {
   const fileIds = new Set(media.filter(({ kind }) => kind === 'file').map(({ id }) => id));
   for (const { key, type } of fields) {
     const value = getFormValue(values, key);
@@ -60,7 +60,7 @@ export async function addFormResponse(
   const [issue] = listFormValueIssues(template.fields, request.values);
   if (issue) throw createValidationError(`values.${issue.path}`, issue.message);
   const media = await attachMedia(transaction, listFormMediaIds(request.values), { taskId });
-  assertImageFieldsHoldPhotos(template.fields, request.values, media);
+  assertImageFieldsContainPhotos(template.fields, request.values, media);
 
   const formResponse: FormResponse = {
     id: randomUUID(),

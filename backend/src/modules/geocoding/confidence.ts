@@ -15,8 +15,9 @@ function isAlternative(other: Candidate, best: Candidate): boolean {
     return other.textPenalty <= best.textPenalty + PENALTIES.unverifiedCode;
   }
   // Source data often omits the city on a part of a street.
-  const isRestOfStreet = other.matchLevel === 'street' && other.streetKey === best.streetKey && !other.city;
-  return !isRestOfStreet && other.textPenalty <= best.textPenalty;
+  const isSameStreetMatch =
+    other.matchLevel === 'street' && other.streetKey === best.streetKey && !other.city;
+  return !isSameStreetMatch && other.textPenalty <= best.textPenalty;
 }
 
 export function isHighConfidence(best: Candidate, candidates: Candidate[], area: CompanyArea): boolean {

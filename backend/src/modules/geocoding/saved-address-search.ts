@@ -19,7 +19,7 @@ function matchesQuery({ label }: SavedAddress, queryTokens: Token[]): boolean {
 }
 
 /** An earlier pin on a street or in a town does not tell where on it the next job is. */
-function namesOnlyArea(queryTokens: Token[], best: GeocodeResult | undefined): boolean {
+function isAreaOnlyQuery(queryTokens: Token[], best: GeocodeResult | undefined): boolean {
   if (best?.matchLevel !== 'street' && best?.matchLevel !== 'locality') return false;
   const firstPart = queryTokens.filter((token) => token.partIndex === 0);
   return includesTokens(tokenizeWithoutUnits(best.label), firstPart);
@@ -50,7 +50,7 @@ export async function mergeSavedAddresses(
   ];
 
   const exactMatch = findBySpelling(query);
-  if (exactMatch) return [buildResult(exactMatch, !namesOnlyArea(queryTokens, best)), ...suggestions];
+  if (exactMatch) return [buildResult(exactMatch, !isAreaOnlyQuery(queryTokens, best)), ...suggestions];
   if (!best?.isHighConfidence) return suggestions;
   const savedBest = findBySpelling(best.label) ?? matches.find((saved) => isSameSite(saved, best));
   if (savedBest) return [buildResult(savedBest, true), ...suggestions];

@@ -4,15 +4,15 @@ import { MAX_IDS_PER_EVENT, publishEvents, type ServerEvent } from '../../realti
 import type { TaskChange } from '../tasks/task-changes';
 import { listActiveDispatchers } from '../users/users.queries';
 import { enqueuePushes } from './push.jobs';
-import { buildTaskPushes, concernsDispatchers } from './task-pushes';
+import { buildTaskPushes, shouldNotifyDispatchers } from './task-pushes';
 
 function listAffectedEmployeeIds({ previousTask, task }: TaskChange): string[] {
   return [...new Set([previousTask?.assigneeId, task.assigneeId])].flatMap((id) => id ?? []);
 }
 
 function buildTaskEvents(companyId: string, changes: TaskChange[]): ServerEvent[] {
-  const changesByAudience = groupItems(changes, (change) => listAffectedEmployeeIds(change).join());
-  return [...changesByAudience.values()]
+  const changesByRecipients = groupItems(changes, (change) => listAffectedEmployeeIds(change).join());
+  return [...changesByRecipients.values()]
     .flatMap((group) => splitIntoChunks(group, MAX_IDS_PER_EVENT))
     .map((chunk) => ({
       type: 'tasks_changed',
@@ -24,7 +24,7 @@ function buildTaskEvents(companyId: string, changes: TaskChange[]): ServerEvent[
 
 /** Sends the socket events and the pushes for `changes` when the transaction commits. */
 export async function announceTaskChanges(transaction: UserContext, changes: TaskChange[]): Promise<void> {
-  const dispatchers = changes.some(concernsDispatchers) ? await listActiveDispatchers(transaction) : [];
+  const dispatchers = changes.some(shouldNotifyDispatchers) ? await listActiveDispatchers(transaction) : [];
   const dispatcherIds = dispatchers.map((dispatcher) => dispatcher.id);
   await enqueuePushes(transaction, buildTaskPushes(changes, dispatcherIds));
   await publishEvents(transaction.database, buildTaskEvents(transaction.company.id, changes));

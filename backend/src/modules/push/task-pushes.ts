@@ -93,7 +93,7 @@ function buildSummaryPush(userId: string, notices: TaskNotice[]): Push {
   };
 }
 
-export function concernsDispatchers(change: TaskChange): boolean {
+export function shouldNotifyDispatchers(change: TaskChange): boolean {
   return isRecorded(change) && getDispatcherReason(change) !== null;
 }
 

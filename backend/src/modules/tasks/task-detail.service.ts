@@ -17,13 +17,15 @@ async function loadTaskRecords(context: UserContext, tasks: Task[]): Promise<Tas
   const fullAccessTaskIds = new Set(
     tasks.filter((task) => hasFullAccess(context, task)).map((task) => task.id),
   );
-  const filterReadable = <Entry extends { taskId: string; userId: string }>(entries: Entry[]): Entry[] =>
+  const filterReadableEntries = <Entry extends { taskId: string; userId: string }>(
+    entries: Entry[],
+  ): Entry[] =>
     entries.filter((entry) => fullAccessTaskIds.has(entry.taskId) || entry.userId === context.user.id);
 
   const [events, checkIns, formResponses] = await Promise.all([
-    listTaskEvents(context, taskIds).then(filterReadable),
-    listCheckInsOfTasks(context, taskIds).then(filterReadable),
-    listFormResponses(context, taskIds).then(filterReadable),
+    listTaskEvents(context, taskIds).then(filterReadableEntries),
+    listCheckInsOfTasks(context, taskIds).then(filterReadableEntries),
+    listFormResponses(context, taskIds).then(filterReadableEntries),
   ]);
 
   const mediaIds = [

@@ -18,7 +18,7 @@ interface MailContent {
   footer: string;
 }
 
-const ROLE_INTRODUCTIONS: Record<Role, string> = {
+const ROLE_DESCRIPTIONS: Record<Role, string> = {
   employee: 'You will get your tasks on your phone, check in at each site and chat with your dispatcher.',
   dispatcher:
     'As a dispatcher you will plan and assign tasks, follow them on the map and chat with the team.',
@@ -30,7 +30,7 @@ function buildContent(invitation: Invitation): MailContent {
     heading: `Join ${companyName} on Waypost`,
     paragraphs: [
       `Hello ${displayName},`,
-      `${inviterName} has invited you to join ${companyName} on Waypost. ${ROLE_INTRODUCTIONS[role]}`,
+      `${inviterName} has invited you to join ${companyName} on Waypost. ${ROLE_DESCRIPTIONS[role]}`,
     ],
     steps: [
       'Install the Waypost app on your phone and open it.',

@@ -10,7 +10,7 @@ import type { TaskDetail } from '@waypost/domain/task-responses';
 import type { ProofEntry, ProofSection } from './proof-content';
 
 /** Prefers the response that completion validated, so that a later edit cannot change what the client signed. */
-function findProvenResponse({ task, events, formResponses }: TaskDetail): FormResponse | undefined {
+function findResponseForProof({ task, events, formResponses }: TaskDetail): FormResponse | undefined {
   const completion = events.find((event) => event.toStatus === 'completed');
   return (
     formResponses.find(({ id }) => id === completion?.details.formResponseId) ??
@@ -34,7 +34,7 @@ function buildAnswerEntry(
 }
 
 export function buildFormSection(detail: TaskDetail): ProofSection | null {
-  const response = findProvenResponse(detail);
+  const response = findResponseForProof(detail);
   const template = detail.templates.find(({ versionId }) => versionId === response?.templateVersionId);
   if (!response || !template) return null;
   return {

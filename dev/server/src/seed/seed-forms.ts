@@ -9,7 +9,7 @@ import { getMaxItems, type FieldDefinition } from '@waypost/domain/form-template
 import { extendStroke, startStroke } from '@waypost/domain/signature';
 import type { Task } from '@waypost/domain/task';
 import { seedPhotos } from './seed-photos';
-import { PICTURE_NAMES } from './site-pictures';
+import { PHOTO_NAMES } from './site-photos';
 
 const FIELDS_BY_TEMPLATE_NAME = {
   'Service report': [
@@ -90,9 +90,7 @@ async function createAnswer(context: UserContext, field: FieldDefinition): Promi
       return drawSignature();
     case 'image':
     case 'file':
-      return field.required
-        ? seedPhotos(context, PICTURE_NAMES.slice(0, Math.min(2, getMaxItems(field))))
-        : [];
+      return field.required ? seedPhotos(context, PHOTO_NAMES.slice(0, Math.min(2, getMaxItems(field)))) : [];
   }
 }
 

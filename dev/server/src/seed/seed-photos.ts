@@ -3,14 +3,14 @@ import { Readable } from 'node:stream';
 import type { UserContext } from '@waypost/backend/context';
 import { reserveMedia, uploadMediaContent } from '@waypost/backend/modules/media/media.service';
 import sharp from 'sharp';
-import { drawSitePicture, type PictureName } from './site-pictures';
+import { drawSitePhoto, type PhotoName } from './site-photos';
 
-const jpegsByName = new Map<PictureName, Buffer>();
+const jpegsByName = new Map<PhotoName, Buffer>();
 
-async function renderJpeg(name: PictureName): Promise<Buffer> {
+async function renderJpeg(name: PhotoName): Promise<Buffer> {
   const jpeg =
     jpegsByName.get(name) ??
-    (await sharp(Buffer.from(drawSitePicture(name)))
+    (await sharp(Buffer.from(drawSitePhoto(name)))
       .jpeg()
       .toBuffer());
   jpegsByName.set(name, jpeg);
@@ -18,9 +18,9 @@ async function renderJpeg(name: PictureName): Promise<Buffer> {
 }
 
 /** Uploads the pictures as photos of the context's user, and returns their ids. */
-export async function seedPhotos(context: UserContext, pictureNames: PictureName[] = []): Promise<string[]> {
+export async function seedPhotos(context: UserContext, photoNames: PhotoName[] = []): Promise<string[]> {
   const mediaIds: string[] = [];
-  for (const name of pictureNames) {
+  for (const name of photoNames) {
     const jpeg = await renderJpeg(name);
     const { media } = await reserveMedia(context, {
       clientId: randomUUID(),

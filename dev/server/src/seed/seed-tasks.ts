@@ -12,7 +12,7 @@ import { buildUserContext, type DemoTeam } from './seed-accounts';
 import { TASK_ADDRESSES } from './seed-addresses';
 import { findTemplateId, seedFormResponse } from './seed-forms';
 import { seedPhotos } from './seed-photos';
-import type { PictureName } from './site-pictures';
+import type { PhotoName } from './site-photos';
 import { getCyclicItem, type TaskScenario } from './task-scenarios';
 
 const CLIENT_NAMES = [
@@ -54,9 +54,9 @@ async function setStatus(
   task: Task,
   status: TaskStatus,
   text?: string | null,
-  pictures?: PictureName[],
+  photoNames?: PhotoName[],
 ): Promise<Task> {
-  const mediaIds = await seedPhotos(context, pictures);
+  const mediaIds = await seedPhotos(context, photoNames);
   const request = { clientId: randomUUID(), version: task.version, status, text, mediaIds };
   return (await changeTaskStatus(context, task.id, request)).task;
 }
@@ -69,7 +69,7 @@ async function checkInAtTask(context: UserContext, task: Task, scenario: TaskSce
     version: task.version,
     ...position,
     at: context.now,
-    mediaIds: await seedPhotos(context, scenario.checkInPictures),
+    mediaIds: await seedPhotos(context, scenario.checkInPhotoNames),
   };
   return (await createCheckIn(context, task.id, request)).task;
 }
@@ -115,7 +115,7 @@ async function seedTask(
     task,
     status,
     getCyclicItem(COMPLETION_NOTES, index),
-    scenario.completionPictures,
+    scenario.completionPhotoNames,
   );
 }
 

@@ -11,7 +11,7 @@ import {
 } from '@waypost/domain/time';
 import type { SeedUserName } from './seed-accounts';
 import type { SeedTemplateName } from './seed-forms';
-import type { PictureName } from './site-pictures';
+import type { PhotoName } from './site-photos';
 
 export interface TaskScenario {
   title: string;
@@ -21,8 +21,8 @@ export interface TaskScenario {
   priority?: Priority;
   comments?: string;
   templateName?: SeedTemplateName;
-  checkInPictures?: PictureName[];
-  completionPictures?: PictureName[];
+  checkInPhotoNames?: PhotoName[];
+  completionPhotoNames?: PhotoName[];
   /** Overrides a punctual check-in at the door. */
   checkIn?: { distanceM?: number; accuracyM?: number; delayMinutes?: number };
 }
@@ -43,7 +43,7 @@ const TODAY_SCENARIOS: RelativeScenario[] = [
     'Install thermostat',
     'completed',
     'priya',
-    { templateName: 'Service report', completionPictures: ['thermostat', 'condenser', 'gauge'] },
+    { templateName: 'Service report', completionPhotoNames: ['thermostat', 'condenser', 'gauge'] },
   ],
   [-150, 'Recharge display freezer', 'completed', 'diego', { checkIn: { delayMinutes: 70 } }],
   [-120, 'Bleed radiators', 'completed', 'jonas'],
@@ -55,7 +55,7 @@ const TODAY_SCENARIOS: RelativeScenario[] = [
     'Replace rooftop fan',
     'in_progress',
     'diego',
-    { priority: 'high', checkIn: { distanceM: 400 }, checkInPictures: ['doorstep', 'condenser'] },
+    { priority: 'high', checkIn: { distanceM: 400 }, checkInPhotoNames: ['doorstep', 'condenser'] },
   ],
   [-30, 'Check basement pump', 'in_progress', 'priya', { checkIn: { accuracyM: 180 } }],
   [-30, 'Service kitchen hood', 'in_progress', 'jonas', { templateName: 'Service report' }],

@@ -30,14 +30,14 @@ interface SiteMapProps {
 
 function useSiteFocus(
   { lat, lng, checkInRadiusM }: SiteMapProps['site'],
-  person: Point | undefined,
+  userPosition: Point | undefined,
 ): MapFocus {
-  const { lat: personLat, lng: personLng } = person ?? { lat, lng };
-  const margin = person ? spacing.xl : spacing.md;
+  const { lat: userLat, lng: userLng } = userPosition ?? { lat, lng };
+  const margin = userPosition ? spacing.xl : spacing.md;
   return useMemo(() => {
-    const points = [...listCircleCorners({ lat, lng }, checkInRadiusM), { lat: personLat, lng: personLng }];
+    const points = [...listCircleCorners({ lat, lng }, checkInRadiusM), { lat: userLat, lng: userLng }];
     return { points, margin, sideMargin: SIDE_MARGIN, maxZoom: MAX_ZOOM };
-  }, [lat, lng, checkInRadiusM, personLat, personLng, margin]);
+  }, [lat, lng, checkInRadiusM, userLat, userLng, margin]);
 }
 
 /** A static map of a site and its check-in radius. Renders nothing in a build without maps. */

@@ -86,7 +86,7 @@ if (Platform.OS === 'android') {
     expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('time');
   });
 } else {
-  const turnWheel = () => fireEvent(screen.getByTestId('picker'), 'valueChange', {}, SELECTED_VALUE);
+  const changePickerValue = () => fireEvent(screen.getByTestId('picker'), 'valueChange', {}, SELECTED_VALUE);
 
   test("shows the picker in the given timezone and the app's theme", () => {
     expect(screen.getByTestId('picker').props).toMatchObject({
@@ -97,13 +97,13 @@ if (Platform.OS === 'android') {
   });
 
   test('confirms the chosen value once, on Done', async () => {
-    await turnWheel();
+    await changePickerValue();
     await fireEvent.press(screen.getByText('Done'));
     expect(onConfirm.mock.calls).toEqual([[SELECTED_VALUE]]);
   });
 
   test('discards the chosen value when the sheet is closed', async () => {
-    await turnWheel();
+    await changePickerValue();
     await fireEvent(screen.getByTestId('sheet'), 'close');
     expect(onDismiss).toHaveBeenCalled();
     expect(onConfirm).not.toHaveBeenCalled();

@@ -47,7 +47,7 @@ async function layOutMarker() {
   await act(() => jest.advanceTimersByTime(1000));
 }
 
-async function moveMapByHand(zoom) {
+async function simulateMapGesture(zoom) {
   mockMapHandle.getCamera.mockResolvedValue({ center: COORDINATE, zoom });
   await fireEvent(screen.getByTestId('map'), 'regionChangeComplete');
 }
@@ -74,7 +74,7 @@ describe('MapView', () => {
   test('creates a new map at the same camera when the theme changes', async () => {
     await render(<MapView {...MAP_PROPS} />);
     const darkMap = screen.getByTestId('map');
-    await moveMapByHand(9);
+    await simulateMapGesture(9);
     await screen.rerender(<MapView {...MAP_PROPS} scheme="light" />);
     expect(darkMap).not.toBeOnTheScreen();
     expect(screen.getByTestId('map').props.initialCamera.zoom).toBe(9);
@@ -91,7 +91,7 @@ describe('MapView', () => {
   test('reports the camera when the map comes to rest', async () => {
     const onCameraChange = jest.fn();
     await render(<MapView {...MAP_PROPS} onCameraChange={onCameraChange} />);
-    await moveMapByHand(9);
+    await simulateMapGesture(9);
     expect(onCameraChange).toHaveBeenCalledWith({ center: POINT, zoom: 9 });
   });
 

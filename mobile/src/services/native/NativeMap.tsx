@@ -47,7 +47,7 @@ function NativeMapView({
 }: MapViewProps): ReactNode {
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
-  const [restingCamera, setRestingCamera] = useState(camera);
+  const [idleCamera, setIdleCamera] = useState(camera);
 
   useEffect(() => {
     // Android ignores camera commands until the map is ready.
@@ -59,7 +59,7 @@ function NativeMapView({
     const nativeCamera = await mapRef.current?.getCamera();
     if (nativeCamera?.zoom === undefined) return;
     const nextCamera = { center: convertToPoint(nativeCamera.center), zoom: nativeCamera.zoom };
-    setRestingCamera(nextCamera);
+    setIdleCamera(nextCamera);
     onCameraChange?.(nextCamera);
   }
 
@@ -72,7 +72,7 @@ function NativeMapView({
       provider={PROVIDER_GOOGLE}
       userInterfaceStyle={scheme}
       customMapStyle={GOOGLE_MAP_STYLES[scheme]}
-      initialCamera={convertToNativeCamera(restingCamera)}
+      initialCamera={convertToNativeCamera(idleCamera)}
       mapPadding={{ ...padding, left: 0, right: 0 }}
       paddingAdjustmentBehavior="never"
       rotateEnabled={false}

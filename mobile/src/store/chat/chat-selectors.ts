@@ -15,13 +15,13 @@ const NO_MESSAGES: Message[] = [];
 function countUnreadMessages(chat: ChatState, thread: StoredThread, role: Role): number {
   const { threadId, unreadCount, countedSequenceNumber } = thread;
   const readSequenceNumber = chat.readSequenceNumbers[role][threadId] ?? 0;
-  const stillUnreadCount = Math.min(unreadCount, Math.max(0, countedSequenceNumber - readSequenceNumber));
+  const remainingUnreadCount = Math.min(unreadCount, Math.max(0, countedSequenceNumber - readSequenceNumber));
   const laterUnreadMessages = (chat.messagesByThreadId[threadId] ?? []).filter(
     (message) =>
       message.sequenceNumber > Math.max(countedSequenceNumber, readSequenceNumber) &&
       getSenderRole(message) !== role,
   );
-  return stillUnreadCount + laterUnreadMessages.length;
+  return remainingUnreadCount + laterUnreadMessages.length;
 }
 
 export function selectMessages(state: RootState, threadId: string): Message[] {

@@ -90,18 +90,18 @@ class QueueWorker implements SessionWorker {
 
   private handleFailure(clientId: string, file: LocalMedia | undefined, error: unknown): void {
     const { store, services } = this.session;
-    const outcome = classifyFailure(
+    const failure = classifyFailure(
       error,
       this.usedRetryCounts.get(clientId) ?? 0,
       services.isOnline.getValue(),
     );
-    if (outcome.type === 'retry') {
-      this.usedRetryCounts.set(clientId, outcome.usedRetryCount);
-      this.scheduleRetry(clientId, outcome.delayMs);
+    if (failure.type === 'retry') {
+      this.usedRetryCounts.set(clientId, failure.usedRetryCount);
+      this.scheduleRetry(clientId, failure.delayMs);
       return;
     }
     this.usedRetryCounts.delete(clientId);
-    const problem = outcome.type === 'refused' ? { ...outcome, mediaId: file?.id } : outcome;
+    const problem = failure.type === 'refused' ? { ...failure, mediaId: file?.id } : failure;
     store.dispatch(mutationBlocked({ clientId, problem }));
   }
 

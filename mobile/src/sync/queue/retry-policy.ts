@@ -8,7 +8,7 @@ const FIRST_RETRY_DELAY_MS = SECOND_MS;
 /** Reconnecting resumes the queue at once. This delay only covers a device that reports offline wrongly. */
 const OFFLINE_RETRY_DELAY_MS = MINUTE_MS;
 
-type FailureOutcome =
+type ClassifiedFailure =
   { type: 'retry'; delayMs: number; usedRetryCount: number } | { type: 'failed' } | Refusal;
 
 function isPermanent({ httpStatus }: ApiError): boolean {
@@ -16,7 +16,11 @@ function isPermanent({ httpStatus }: ApiError): boolean {
 }
 
 /** Decides what follows a request that failed with `error`. */
-export function classifyFailure(error: unknown, usedRetryCount: number, isOnline: boolean): FailureOutcome {
+export function classifyFailure(
+  error: unknown,
+  usedRetryCount: number,
+  isOnline: boolean,
+): ClassifiedFailure {
   if (error instanceof FileMissingError) return { type: 'refused', code: 'file_missing' };
   if (error instanceof ApiError && isPermanent(error)) return { type: 'refused', code: error.code };
   if (!isOnline) return { type: 'retry', delayMs: OFFLINE_RETRY_DELAY_MS, usedRetryCount };

@@ -4,7 +4,7 @@ import { Banner, Button, Column, IconLine, Sheet, useOverlay } from '../../../co
 import { getFirstName } from '../../../format/text';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useUpdateUserMutation } from '../../../store/users-api';
-import { MemberFacts } from './MemberFacts';
+import { MemberDetails } from './MemberDetails';
 import { OpenTasksBanner } from './OpenTasksBanner';
 
 export function DeactivateSheet({ member, onClose }: { member: TeamMember; onClose: () => void }): ReactNode {
@@ -34,7 +34,7 @@ export function DeactivateSheet({ member, onClose }: { member: TeamMember; onClo
         </>
       }
     >
-      <MemberFacts member={member} />
+      <MemberDetails member={member} />
       <OpenTasksBanner member={member} />
       <Column>
         <IconLine

@@ -18,10 +18,10 @@ import { useSession } from '../../../session/session-context';
 import { useResendInvitationMutation, useUpdateUserMutation } from '../../../store/users-api';
 import { DeactivateSheet } from './DeactivateSheet';
 import { describeRole, getMemberState, STATE_APPEARANCES } from './member-state';
-import { MemberFacts } from './MemberFacts';
+import { MemberDetails } from './MemberDetails';
 import { MemberFormSheet, type MemberInputs } from './MemberFormSheet';
 
-const STEP_DOWN_DIALOG = {
+const SELF_DEMOTION_DIALOG = {
   title: 'Step down as admin?',
   message: 'You lose Team and Templates, and only another admin can give them back.',
   confirmLabel: 'Step down',
@@ -61,8 +61,8 @@ export function MemberSheet({ member, isLastAdmin, onClose }: MemberSheetProps):
 
   /** Sends only `changedInputs`, so that it does not undo another admin's concurrent edit. */
   async function saveMember(inputs: MemberInputs, changedInputs: Partial<MemberInputs>): Promise<void> {
-    const isSteppingDown = id === userId && !inputs.isAdmin;
-    if (isSteppingDown && !(await requestConfirmation(STEP_DOWN_DIALOG))) return;
+    const isSelfDemotion = id === userId && !inputs.isAdmin;
+    if (isSelfDemotion && !(await requestConfirmation(SELF_DEMOTION_DIALOG))) return;
     await updateUser({ id, ...changedInputs }).unwrap();
     showToast('Changes saved');
     closeSheet();
@@ -129,7 +129,7 @@ export function MemberSheet({ member, isLastAdmin, onClose }: MemberSheetProps):
           color="violet"
         />
       </Row>
-      <MemberFacts member={member} onOpenTasks={openTasks} />
+      <MemberDetails member={member} onOpenTasks={openTasks} />
       {isLastAdmin && (
         <Banner
           severity="info"

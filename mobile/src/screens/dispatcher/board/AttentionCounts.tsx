@@ -17,7 +17,7 @@ import { ATTENTION_LABELS } from './filters/board-filters';
 
 const PERMANENT_REASONS: AttentionReason[] = ['to_review', 'late', 'declined', 'unassigned'];
 /** Shown only while their count is above 0, to leave room for the table. */
-const OCCASIONAL_REASONS: AttentionReason[] = ['failed_visit', 'conflicting_work'];
+const ALERT_REASONS: AttentionReason[] = ['failed_visit', 'conflicting_work'];
 
 interface AttentionCountsProps {
   /** Undefined until loaded. */
@@ -28,7 +28,7 @@ interface AttentionCountsProps {
 
 export function AttentionCounts({ counts, selectedReason, onSelect }: AttentionCountsProps): ReactNode {
   const styles = useStyles();
-  const alerts = OCCASIONAL_REASONS.flatMap((reason) =>
+  const alerts = ALERT_REASONS.flatMap((reason) =>
     counts?.[reason]
       ? [{ reason, label: formatCount(counts[reason], ATTENTION_LABELS[reason].toLowerCase()) }]
       : [],

@@ -34,11 +34,11 @@ interface LiveListProps {
 /** The map's employees and tasks as a searchable list. */
 export function LiveList({ data, bottomPadding, renderEmployee, renderTask }: LiveListProps): ReactNode {
   const { employees, tasks } = data;
-  const [chosenKind, setChosenKind] = useState<ListKind>('employees');
+  const [selectedKind, setSelectedKind] = useState<ListKind>('employees');
   const [searchText, setSearchText] = useState('');
   const hasBothKinds = employees.length > 0 && tasks.length > 0;
   const onlyKind = tasks.length > 0 ? 'tasks' : 'employees';
-  const kind = hasBothKinds ? chosenKind : onlyKind;
+  const kind = hasBothKinds ? selectedKind : onlyKind;
 
   return (
     <Column flex>
@@ -50,7 +50,7 @@ export function LiveList({ data, bottomPadding, renderEmployee, renderTask }: Li
             { value: 'tasks', label: `Tasks · ${tasks.length}` },
           ]}
           value={kind}
-          onChange={setChosenKind}
+          onChange={setSelectedKind}
         />
       )}
       <SearchField label={`Search ${kind}`} value={searchText} onChangeText={setSearchText} />

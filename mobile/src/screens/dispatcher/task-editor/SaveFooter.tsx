@@ -63,14 +63,14 @@ export function SaveFooter({ form, baseInputs, target }: SaveFooterProps): React
   const [isSaved, setIsSaved] = useState(false);
   const isOpenVisit = target.mode === 'edit' && target.series !== undefined && !isTaskClosed(target);
 
-  async function saveValidInputs(inputs: TaskInputs, chosenScope: EditScope | undefined): Promise<void> {
-    const scopes = isOpenVisit && !chosenScope ? listEditScopes(baseInputs, inputs, timezone) : [];
+  async function saveValidInputs(inputs: TaskInputs, selectedScope: EditScope | undefined): Promise<void> {
+    const scopes = isOpenVisit && !selectedScope ? listEditScopes(baseInputs, inputs, timezone) : [];
     if (scopes.includes('following')) {
       setOfferedScopes(scopes);
       return;
     }
 
-    const successMessage = await saveInputs(inputs, chosenScope ?? 'visit');
+    const successMessage = await saveInputs(inputs, selectedScope ?? 'visit');
     if (successMessage === null) return;
     setIsSaved(true);
     showToast(successMessage);

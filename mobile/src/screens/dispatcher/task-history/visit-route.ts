@@ -23,8 +23,8 @@ export function measureVisit({ task, events }: TaskDetail, track: Track, now: Da
   const cancellation = events.find(({ toStatus }) => toStatus === 'cancelled');
   const endMs = new Date(task.completedAt ?? cancellation?.at ?? now).getTime();
   // After a rejected check-in the task is accepted again, and its assignee is still on the way.
-  const isOnTheWay = (cancellation?.fromStatus ?? task.status) === 'accepted';
-  const arrivalMs = task.checkedInAt && !isOnTheWay ? Date.parse(task.checkedInAt) : null;
+  const isInTransit = (cancellation?.fromStatus ?? task.status) === 'accepted';
+  const arrivalMs = task.checkedInAt && !isInTransit ? Date.parse(task.checkedInAt) : null;
   const firstPoint = track.segments[0]?.[0];
   const travelMs = firstPoint ? (arrivalMs ?? endMs) - Date.parse(firstPoint.at) : 0;
   return {

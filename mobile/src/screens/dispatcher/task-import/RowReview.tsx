@@ -35,10 +35,10 @@ export function RowReview({
   notices: ReactElement;
 }): ReactNode {
   const { rowsByFilter, locations } = taskImport;
-  const [chosenFilter, setChosenFilter] = useState<RowFilter>(getInitialFilter(taskImport));
+  const [selectedFilter, setSelectedFilter] = useState<RowFilter>(getInitialFilter(taskImport));
   const [pinAddress, setPinAddress] = useState<string | null>(null);
   // Setting the last missing pin empties the problems filter.
-  const activeFilter = rowsByFilter[chosenFilter].length > 0 ? chosenFilter : 'all';
+  const activeFilter = rowsByFilter[selectedFilter].length > 0 ? selectedFilter : 'all';
 
   return (
     <>
@@ -51,7 +51,7 @@ export function RowReview({
             label={`${label} ${rowsByFilter[filter].length}`}
             icon={filter === 'problems' ? 'warning' : undefined}
             isSelected={filter === activeFilter}
-            onPress={() => setChosenFilter(filter)}
+            onPress={() => setSelectedFilter(filter)}
           />
         ))}
       </FilterChipBar>

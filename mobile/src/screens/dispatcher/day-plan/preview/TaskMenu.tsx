@@ -23,8 +23,8 @@ function listShiftActions({ plan, task, onReorder }: TaskMenuProps): SheetAction
   return SHIFT_DIRECTIONS.flatMap(({ offset, title, icon }) => {
     const newPlan = shiftStop(plan, task, offset);
     if (!newPlan) return [];
-    const missesWindow = listAddedViolations(plan.routes, newPlan.routes).includes('late');
-    const subtitle = missesWindow ? 'A time window would be missed' : undefined;
+    const addsLateViolation = listAddedViolations(plan.routes, newPlan.routes).includes('late');
+    const subtitle = addsLateViolation ? 'A time window would be missed' : undefined;
     return [{ title, subtitle, icon, onPress: () => onReorder(newPlan) }];
   });
 }

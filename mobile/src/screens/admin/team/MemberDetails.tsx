@@ -9,7 +9,7 @@ function getLastContactTime({ lastSeenAt, lastFixAt }: TeamMember): string | nul
   return lastFixAt !== null && lastFixAt > (lastSeenAt ?? '') ? lastFixAt : lastSeenAt;
 }
 
-export function MemberFacts({
+export function MemberDetails({
   member,
   onOpenTasks,
 }: {

@@ -1,7 +1,7 @@
 // SVG drawings that stand in for photographs, in the seed data and in the preview's camera.
 
-export const PICTURE_NAMES = ['condenser', 'gauge', 'thermostat', 'doorstep'] as const;
-export type PictureName = (typeof PICTURE_NAMES)[number];
+export const PHOTO_NAMES = ['condenser', 'gauge', 'thermostat', 'doorstep'] as const;
+export type PhotoName = (typeof PHOTO_NAMES)[number];
 
 function repeatShape(count: number, drawShape: (index: number) => string): string {
   return Array.from({ length: count }, (_, index) => drawShape(index)).join('');
@@ -76,7 +76,7 @@ function drawDoorstep(): string {
     ${repeatShape(9, (index) => `<rect x="${210 + index * 4}" y="250" width="${1 + (index % 3) * 0.8}" height="12"/>`)}`;
 }
 
-const SCENE_RENDERERS: Record<PictureName, () => string> = {
+const SCENE_RENDERERS: Record<PhotoName, () => string> = {
   condenser: drawCondenser,
   gauge: drawGauge,
   thermostat: drawThermostat,
@@ -84,7 +84,7 @@ const SCENE_RENDERERS: Record<PictureName, () => string> = {
 };
 
 /** Returns an SVG document of 1600 × 1200 px. */
-export function drawSitePicture(name: PictureName): string {
+export function drawSitePhoto(name: PhotoName): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="1600" height="1200" viewBox="0 0 400 300">
     ${SCENE_RENDERERS[name]()}
     <radialGradient id="vignette" cx="0.4" cy="0.35" r="0.85">
