@@ -42,6 +42,12 @@ describe('gives the same task and key as a clean file', () => {
       'header synonyms',
       CLEAN_CSV.replace('Title,Address,Date,From,To', ' JOB_NAME *,Адрес,Visit date (ISO),Start time,Until'),
     ],
+    ['headers that differ only in their notes', CLEAN_CSV.replace('From,To', 'Time (from),Time (to)')],
+    ['an abbreviated "number" in a header', CLEAN_CSV.replace('Phone', 'Tel. no.')],
+    [
+      'one column for the window',
+      CLEAN_CSV.replace('From,To', 'Time window').replace('09:00,14:30', '9am – 2:30pm'),
+    ],
   ])('with %s', async ([, content], { team }) => {
     expect(await readTasks(team, content)).toEqual(await readTasks(team, CLEAN_CSV));
   });
@@ -57,6 +63,11 @@ describe('gives the same task and key as a clean file', () => {
       '25 марта 2031 г.',
       '25. März 2031',
       '47932',
+      '47932.00',
+      'Mar-25-31',
+      '25MAR2031',
+      '25/03/2031 (Tue)',
+      '="2031-03-25"',
       '2031-03-25T00:00:00.000Z',
     ].map((text) => ({ Date: text })),
     ...[
@@ -64,12 +75,14 @@ describe('gives the same task and key as a clean file', () => {
       '02:30:00 p.m.',
       '14.30',
       '14h30',
+      '14 h 30',
       '1430',
       '14:30 Uhr',
       '0.604166667',
       '2031-03-25T18:30:00Z',
     ].map((text) => ({ To: text })),
     { From: '9' },
+    { From: '9-2:30 PM', To: '' },
     { Latitude: '3.89096E+01', Longitude: '-7,70329E+01' },
     { Date: '', From: '3/25/2031 9:00 AM' },
     { Date: '2031-03-25 09:00', From: '' },
@@ -103,6 +116,16 @@ describe('encodings', () => {
     const content = iconv.encode(buildImportCsv(Array(3).fill({ Title: title, Client: '' })), encoding);
     const { legacyEncoding, rows } = await fetchImportPreview(team.dispatcher, content);
     expect([legacyEncoding, rows[0].task.title]).toEqual([encoding, title]);
+  });
+
+  test.for([
+    ['windows-1252', ['Muñoz & Hijos', 'Señora Ibáñez']],
+    ['windows-1251', ['Иван Петров', 'Анна Смирнова', 'Кафе Уют', 'Сергей Волков', 'Магазин Ромашка']],
+    ['windows-1254', ['Ayşe Yılmaz', 'Çağrı Öztürk', 'Doğan Market', 'Işık Eczanesi', 'Şahin Yıldız']],
+  ])('detects %s from the last rows of a long English file', async ([encoding, names], { team }) => {
+    const clientNames = [...Array(300).fill('John Smith'), ...names];
+    const content = iconv.encode(buildImportCsv(clientNames.map((name) => ({ Client: name }))), encoding);
+    expect((await readTasks(team, content)).map((task) => task.clientName)).toEqual(clientNames);
   });
 
   test('reads the file in the encoding that the request names', async ({ team }) => {

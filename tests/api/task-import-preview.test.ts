@@ -76,7 +76,9 @@ test('numbers rows as a spreadsheet does', async ({ team }) => {
 describe('errors', () => {
   test.for([
     ['Title', ''],
+    ['Title', '#REF!'],
     ['Date', ''],
+    ['Date', '########'],
     ['Date', '31/02/2031'],
     ['Date', '2031-03-25 09:00-11:00'],
     ['From', 'morning'],
@@ -86,6 +88,7 @@ describe('errors', () => {
     ['To', '08:00'],
     ['Priority', '1'],
     ['Phone', '2.02556E+09'],
+    ['Phone', 'Inc'],
     ['Assignee', 'Nobody Known'],
     ['Assignee', 'Sam Rivera'],
     ['Latitude', '91'],
@@ -96,6 +99,14 @@ describe('errors', () => {
       { code: 'value_invalid', column, value, message: expect.stringContaining(`Row 2, ${column}: `) },
     ]);
     expect(errors[0].message).toContain(value);
+  });
+
+  test.for([
+    ['a start that can be AM or PM', { From: '1:00', To: '3:00 PM' }],
+    ['a range whose start can be AM or PM', { From: '1-3pm', To: '' }],
+    ['a range that ends before it starts', { From: '9-5', To: '' }],
+  ])('refuses %s', async ([, cells], { team }) => {
+    expect((await previewRow(team, cells)).errors).toMatchObject([{ column: 'From', value: cells.From }]);
   });
 
   test('refuses a title above the length limit', async ({ team }) => {
@@ -192,6 +203,12 @@ describe('columns', () => {
   test('returns 400 when columns names a field twice', async ({ team }) => {
     const response = await postImportFile(team.dispatcher, buildImportCsv(), { columns: 'title,title' });
     expect(response).toMatchObject(buildErrorResponse(400, 'validation_failed'));
+  });
+
+  test('reads "Job #" as the reference and not as the title', async ({ team }) => {
+    const content = 'Job #,Description,Address,Date\n1001,Fix fan,1420 P St NW,2031-03-25\n';
+    const { rows } = await fetchImportPreview(team.dispatcher, content);
+    expect(rows[0].task).toMatchObject({ reference: '1001', title: 'Fix fan' });
   });
 
   test('joins an address that is spread over columns', async ({ team }) => {

@@ -81,7 +81,7 @@ test('reads the file again in the chosen alphabet', async ({ team, openApp }) =>
     team,
     iconv.encode(buildImportCsv([{ Title: 'Котёл', Client: '' }]), 'windows-1251'),
   );
-  await getButton(page, /Do any letters look wrong/).click();
+  await getButton(page, /Row 2 reads “Êîò¸ë”/).click();
   await getRadio(page, 'Cyrillic').click();
   await expect(getText(page, 'Котёл')).toBeVisible();
 });

@@ -13,6 +13,16 @@ const DETECTION_OPTIONS = {
   maxBytes: MAX_IMPORT_SIZE_BYTES,
   includeEncodings: [...importEncodingSchema.options, 'utf-16', 'utf-16-le', 'utf-16-be'],
 };
+/** A line in UTF-16 does not match, since it has a zero byte. */
+const ASCII_LINE_PATTERN = /\n[^\n\0\x80-\xff]*(?=\n)/g;
+/** With fewer bytes of context, jschardet reads some Spanish names as windows-1250. */
+const UNFILTERED_BYTE_COUNT = 400;
+
+/** Leaves out ASCII lines, which are equal in every encoding and would fill the 16 KB that jschardet scores. */
+function buildDetectionSample(content: Buffer): Buffer {
+  const laterLines = content.toString('latin1', UNFILTERED_BYTE_COUNT).replace(ASCII_LINE_PATTERN, '');
+  return Buffer.concat([content.subarray(0, UNFILTERED_BYTE_COUNT), Buffer.from(laterLines, 'latin1')]);
+}
 
 function parseRows(text: string, options: Options): SheetRow[] {
   const rows: SheetRow[] = [];
@@ -49,7 +59,8 @@ export function readCsv(
   content: Buffer,
   chosenEncoding?: ImportEncoding,
 ): { rows: SheetRow[]; legacyEncoding: string | null } {
-  const encoding = chosenEncoding ?? chardet.detect(content, DETECTION_OPTIONS).encoding;
+  const encoding =
+    chosenEncoding ?? chardet.detect(buildDetectionSample(content), DETECTION_OPTIONS).encoding;
   if (encoding === null) throw createUnreadableFileError();
   const text = iconv.decode(content, encoding);
 

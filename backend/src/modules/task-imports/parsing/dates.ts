@@ -12,34 +12,41 @@ const MONTH_NAME_FORMATS = [
   'D MMM YYYY',
   'D MMMM YYYY',
   'D MMM YY',
+  'D MMMM YY',
   'MMM D YYYY',
   'MMMM D YYYY',
+  'MMM D YY',
+  'MMMM D YY',
   'YYYY MMM D',
+  'YYYY MMMM D',
 ];
 const MONTH_NAME_LOCALES = ['en', 'de', 'fr', 'es', 'ru', 'tr'];
 const DATE_PART_COUNT = 3;
 /** Ordinal suffixes, and the filler words of "1st of May", "1 de mayo de 2027" and "1 мая 2027 г." */
 const FILLER_PATTERN = /(?<=\d)(?:st|nd|rd|th|er)\b| (?:of|de)(?= )| ?г\.?$/gi;
+const TRAILING_WEEKDAY_PATTERN = / \(?(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\)?$/i;
 
 /** An Excel date from 2009 to 2064 that lost its cell format. */
-const EXCEL_SERIAL_PATTERN = /^[45]\d{4}$/;
+const EXCEL_SERIAL_PATTERN = /^[45]\d{4}(?:[.,]0+)?$/;
 const EXCEL_EPOCH_DATE = '1899-12-30';
 
-/** The day, month and year in written order, without a leading weekday or leading zeros. */
+/** The day, month and year in written order, without a weekday or leading zeros. */
 function splitDateParts(text: string): string[] {
   const parts = text
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3')
+    .replace(/^(\d+)(\p{L}+)(\d+)$/u, '$1 $2 $3')
     .replace(FILLER_PATTERN, '')
     .split(/[\s,./\p{Dash}]+/u)
     .filter(Boolean)
     .map((part) => part.replace(/^0(?=\d$)/, ''));
-  const hasWeekday = parts.length > DATE_PART_COUNT && /^\p{L}/u.test(text);
-  return hasWeekday ? parts.slice(1) : parts;
+  if (parts.length <= DATE_PART_COUNT) return parts;
+  if (/^\p{L}/u.test(text)) return parts.slice(1);
+  return TRAILING_WEEKDAY_PATTERN.test(text) ? parts.slice(0, -1) : parts;
 }
 
 /** Returns YYYY-MM-DD. `order` matters only where both the day and the month are numbers before the year. */
 export function parseDate(text: string, order: DateOrder): string | null {
-  if (EXCEL_SERIAL_PATTERN.test(text)) return addDays(EXCEL_EPOCH_DATE, Number(text));
+  if (EXCEL_SERIAL_PATTERN.test(text)) return addDays(EXCEL_EPOCH_DATE, Number.parseInt(text, 10));
   const parts = splitDateParts(text);
   if (parts.length !== DATE_PART_COUNT) return null;
   const normalizedText = parts.join(' ');

@@ -1,5 +1,5 @@
 import { ApiError, createValidationError, type ErrorBody } from '@waypost/domain/errors';
-import { MAX_NAME_LENGTH, MAX_PHONE_LENGTH, MAX_TEXT_LENGTH } from '@waypost/domain/limits';
+import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@waypost/domain/limits';
 import { DEFAULT_TASK_FIELDS } from '@waypost/domain/task';
 import type { ImportOptions, ImportPreview, ImportRow } from '@waypost/domain/task-import';
 import type { User } from '@waypost/domain/user';
@@ -12,6 +12,7 @@ import {
   readAddress,
   readAssignee,
   readIdentifier,
+  readPhone,
   readPoint,
   readPriority,
   readText,
@@ -61,6 +62,7 @@ function parseRow(
 ): Omit<ImportRow, 'importKey'> {
   const reader = new RowReader(table, row);
   reader.rejectSurplusCells();
+  reader.rejectSpreadsheetErrors();
   if (!reader.getText('title')) reader.rejectValue('title', 'has no title. Every task needs one.');
   const window = readWindow(reader, settings) ?? { windowStart: null, windowEnd: null };
   const point = readPoint(reader);
@@ -73,7 +75,7 @@ function parseRow(
     ...window,
     priority: readPriority(reader) ?? DEFAULT_TASK_FIELDS.priority,
     clientName: readText(reader, 'client', MAX_NAME_LENGTH) ?? '',
-    clientPhone: readIdentifier(reader, 'phone', MAX_PHONE_LENGTH),
+    clientPhone: readPhone(reader),
     comments: readText(reader, 'comments', MAX_TEXT_LENGTH) ?? '',
     assigneeId: assignee?.id ?? null,
     reference: readIdentifier(reader, 'reference', MAX_NAME_LENGTH),

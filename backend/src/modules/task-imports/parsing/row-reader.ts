@@ -9,6 +9,10 @@ import { buildExcerpt } from './text';
 
 /** What people and exports write in a cell that has no value. */
 const PLACEHOLDER_PATTERN = /^(?:\p{Dash}+|#?[Nn]\/[Aa]|NA|NULL|null|NaN|nan|None|\\N)$/u;
+/** What a spreadsheet saves for a formula that failed, or for a value that does not fit its column. */
+const SPREADSHEET_ERROR_PATTERN = /^#(?:REF!|VALUE!|DIV\/0!|NUM!|NULL!|SPILL!|ERROR!|NAME\?|#{3,})$/;
+/** Exports write ="0123" so that a spreadsheet keeps the value as text. */
+const TEXT_FORMULA_PATTERN = /^="(.*)"$/;
 
 /** Reads the cells of one row by field, and collects what is wrong with them. */
 export class RowReader {
@@ -24,7 +28,7 @@ export class RowReader {
   /** Empty for a field without a column. */
   getText(field: ImportField): string {
     const text = this.row.cells[this.getColumnIndex(field)] ?? '';
-    return PLACEHOLDER_PATTERN.test(text) ? '' : text;
+    return PLACEHOLDER_PATTERN.test(text) ? '' : text.replace(TEXT_FORMULA_PATTERN, '$1');
   }
 
   /** `reason` continues the sentence that the value starts. Returns null, the result of an unreadable cell. */
@@ -43,11 +47,20 @@ export class RowReader {
     this.addError(`Column ${cells.length}`, cells.at(-1) ?? '', reason);
   }
 
+  rejectSpreadsheetErrors(): void {
+    for (const { field } of this.table.columns) {
+      if (field && SPREADSHEET_ERROR_PATTERN.test(this.getText(field)))
+        this.rejectValue(field, 'is a spreadsheet error. Correct the cell and save the file again.');
+    }
+  }
+
   private getColumnIndex(field: ImportField): number {
     return this.table.columns.findIndex((column) => column.field === field);
   }
 
+  /** Keeps only the first error of a cell. */
   private addError(column: string, text: string, reason: string): void {
+    if (this.errors.some((error) => error.column === column)) return;
     this.errors.push(
       buildRowError(this.row.rowNumber, { code: 'value_invalid', column, value: buildExcerpt(text) }, reason),
     );

@@ -1,5 +1,5 @@
 import type { Point } from '@waypost/domain/geo';
-import { MAX_ADDRESS_LENGTH, MAX_EMAIL_LENGTH } from '@waypost/domain/limits';
+import { MAX_ADDRESS_LENGTH, MAX_EMAIL_LENGTH, MAX_PHONE_LENGTH } from '@waypost/domain/limits';
 import { PRIORITIES, type Priority } from '@waypost/domain/task';
 import type { ImportField } from '@waypost/domain/task-import';
 import { isAssignable, type User } from '@waypost/domain/user';
@@ -19,8 +19,8 @@ const PRIORITIES_BY_KEY = new Map(
   ),
 );
 
-/** The apostrophe of '0123 and the formula ="0123" keep digits as text. "123.0" went through a float column. */
-const WRAPPED_IDENTIFIER_PATTERN = /^'(.*)$|^="(.*)"$|^(\d+)[.,]0$/;
+/** The apostrophe of '0123 keeps digits as text. "123.0" went through a float column. */
+const WRAPPED_IDENTIFIER_PATTERN = /^'(.*)$|^(\d+)[.,]0$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^-?\d(?:[.,]\d+)?E[+-]\d\d$/i;
 
 export type UsersByKey = Map<string, User[]>;
@@ -38,7 +38,7 @@ export function readText(
 
 /** Reads a phone or order number, which spreadsheets tend to treat as a quantity. */
 export function readIdentifier(reader: RowReader, field: ImportField, maxLength: number): string | null {
-  const text = reader.getText(field).replace(WRAPPED_IDENTIFIER_PATTERN, '$1$2$3');
+  const text = reader.getText(field).replace(WRAPPED_IDENTIFIER_PATTERN, '$1$2');
   if (SCIENTIFIC_NOTATION_PATTERN.test(text)) {
     return reader.rejectValue(
       field,
@@ -46,6 +46,12 @@ export function readIdentifier(reader: RowReader, field: ImportField, maxLength:
     );
   }
   return readText(reader, field, maxLength, text);
+}
+
+/** Text without a digit usually belongs to another column. */
+export function readPhone(reader: RowReader): string | null {
+  const phone = readIdentifier(reader, 'phone', MAX_PHONE_LENGTH);
+  return phone && !/\p{Nd}/u.test(phone) ? reader.rejectValue('phone', 'is not a phone number.') : phone;
 }
 
 export function readPriority(reader: RowReader): Priority | null {

@@ -4,7 +4,7 @@ import { addDays, DAY_MS } from '@waypost/domain/time';
 import moment from 'moment-timezone';
 import { getDateText, isDateCell, listDateReadings } from './dates';
 import type { RowReader } from './row-reader';
-import { parseTime, splitDateTime } from './times';
+import { isMeridiemMissing, parseTime, splitDateTime, splitTimeRange } from './times';
 
 export const WINDOW_FIELDS = ['date', 'from', 'to'] as const;
 type WindowField = (typeof WINDOW_FIELDS)[number];
@@ -51,8 +51,12 @@ function readTime(reader: RowReader, field: WindowField, text: string): string |
 }
 
 /** Each of the three cells can hold a date with a time. Returns null for an invalid cell. */
-function readParts(reader: RowReader, field: WindowField, settings: WindowSettings): WallClockParts | null {
-  const cell = reader.getText(field);
+function readParts(
+  reader: RowReader,
+  field: WindowField,
+  cell: string,
+  settings: WindowSettings,
+): WallClockParts | null {
   if (!cell) return {};
   const text = convertToWallClock(
     field === 'date' ? cell.replace(MIDNIGHT_SUFFIX_PATTERN, '') : cell,
@@ -65,10 +69,21 @@ function readParts(reader: RowReader, field: WindowField, settings: WindowSettin
   return date === null || time === null ? null : { date, time };
 }
 
+/** Without To, From can hold both times. */
+function getTimeTexts(reader: RowReader): { fromText: string; toText: string } {
+  const texts = { fromText: reader.getText('from'), toText: reader.getText('to') };
+  return texts.toText ? texts : (splitTimeRange(texts.fromText) ?? texts);
+}
+
 /** A window without From starts with its day, and one without To ends with it. */
 export function readWindow(reader: RowReader, settings: WindowSettings): TaskWindow | null {
-  const [day, from, to] = WINDOW_FIELDS.map((field) => readParts(reader, field, settings));
+  const { fromText, toText } = getTimeTexts(reader);
+  const day = readParts(reader, 'date', reader.getText('date'), settings);
+  const from = readParts(reader, 'from', fromText, settings);
+  const to = readParts(reader, 'to', toText, settings);
   if (!day || !from || !to) return null;
+  if (isMeridiemMissing(fromText, toText))
+    return reader.rejectValue('from', 'needs AM or PM after its start time.');
   const startDate = from.date ?? day.date;
   if (!startDate) return reader.rejectValue('date', 'has no date. Every task needs one.');
   if (day.date && day.date !== startDate) return reader.rejectValue('from', 'is not on the date of its row.');
@@ -80,6 +95,7 @@ export function readWindow(reader: RowReader, settings: WindowSettings): TaskWin
     endDayOffset: (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS,
   };
   if (getLocalDurationMs(localWindow) <= 0) {
+    if (toText !== reader.getText('to')) return reader.rejectValue('from', 'does not end after it starts.');
     return reader.rejectValue(
       'to',
       'is not after the start. For an overnight task, write the end date before the time.',

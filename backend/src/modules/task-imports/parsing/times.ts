@@ -42,9 +42,28 @@ export function parseTime(text: string): string | null {
   }
   const normalizedText = text
     .toLowerCase()
+    .replace(/^(?:12 )?noon$/, '12:00')
     .replace(/(?<=:\d\d:\d\d)\.\d+$/, '')
-    .replace(/(?<=\d)[.,h](?=\d)/g, ':')
-    .replace(/[ .]|(?:uhr|h)$/g, '');
+    .replace(/(?<=\d)(?:[.,]| ?h ?)(?=\d)/g, ':')
+    .replace(/[ .]|(?:uhr|hrs|h)$/g, '');
   const format = TIME_FORMATS.find((candidate) => moment.utc(normalizedText, candidate, true).isValid());
   return format ? moment.utc(normalizedText, format, true).format('HH:mm') : null;
+}
+
+/** Splits "9:00–11:00" or "9am to 1pm". Returns null for a text that is not two times. */
+export function splitTimeRange(text: string): { fromText: string; toText: string } | null {
+  const [fromText, toText, surplusText] = text.split(/ ?\p{Dash} ?| to /u);
+  if (!fromText || !toText || surplusText !== undefined) return null;
+  return parseTime(fromText) && parseTime(toText) ? { fromText, toText } : null;
+}
+
+/** With a `toText` of "3 PM", a `fromText` of "1:00" can be 01:00 or 13:00. */
+export function isMeridiemMissing(fromText: string, toText: string): boolean {
+  if (!/p\.? ?m/i.test(toText) || fromText.startsWith('0')) return false;
+  const afternoonTime = parseTime(`${fromText}pm`);
+  return (
+    afternoonTime !== null &&
+    afternoonTime !== parseTime(fromText) &&
+    afternoonTime < (parseTime(toText) ?? '')
+  );
 }

@@ -1,4 +1,4 @@
-import type { ImportPreview, ImportRow } from '@waypost/domain/task-import';
+import type { ImportColumn, ImportPreview, ImportRow } from '@waypost/domain/task-import';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, spacing, type BannerProps } from '../../../components/ui';
@@ -12,6 +12,24 @@ interface FileNoticesProps {
   onOpenSettings: () => void;
 }
 
+const MAX_NAMED_COLUMN_COUNT = 3;
+
+function describeIgnoredColumns(columns: ImportColumn[]): string {
+  return columns.length > MAX_NAMED_COLUMN_COUNT
+    ? `${columns.length} columns are not imported.`
+    : `Not imported: ${columns.map(({ name }) => `“${name}”`).join(', ')}.`;
+}
+
+/** Quotes the first word that depends on the encoding, which can be far down the list. */
+function buildEncodingQuestion(rows: ImportRow[]): string {
+  for (const { rowNumber, task } of rows) {
+    const words = [task.title, task.clientName, task.address, task.comments].join(' ').split(/\s/);
+    const word = words.find((candidate) => /[^!-~]/.test(candidate));
+    if (word) return `Row ${rowNumber} reads “${word}”. Do any letters look wrong?`;
+  }
+  return 'This file doesn’t name its alphabet. Do any letters look wrong?';
+}
+
 /** Points out what can be wrong although no row has an error. */
 export function FileNotices({
   preview,
@@ -21,7 +39,7 @@ export function FileNotices({
 }: FileNoticesProps): ReactNode {
   const now = useNow().toISOString();
   const pastCount = readyRows.filter(({ task }) => task.windowEnd !== null && task.windowEnd < now).length;
-  const ignoredCount = preview.columns.filter(({ field, example }) => !field && example).length;
+  const ignoredColumns = preview.columns.filter(({ field, example }) => !field && example);
   const notices: (BannerProps | false)[] = [
     pastCount > 0 && {
       severity: 'warning',
@@ -33,15 +51,15 @@ export function FileNotices({
       actionLabel: 'Change',
       onPress: onOpenSettings,
     },
-    ignoredCount > 0 && {
+    ignoredColumns.length > 0 && {
       severity: 'info',
-      message: `${formatCount(ignoredCount, 'column is', 'columns are')} not imported.`,
+      message: describeIgnoredColumns(ignoredColumns),
       actionLabel: 'Match',
       onPress: onMatchColumns,
     },
     preview.legacyEncoding !== null && {
       severity: 'info',
-      message: 'This file doesn’t name its alphabet. Do any letters look wrong?',
+      message: buildEncodingQuestion(preview.rows),
       actionLabel: 'Change',
       onPress: onOpenSettings,
     },
