@@ -5,6 +5,7 @@ import { convertLocalTime } from '@waypost/domain/time';
 import { expect } from 'vitest';
 import { buildErrorResponse, requireSuccess } from '../support/api-client';
 import { test as apiTest } from '../support/api-test';
+import { countBlockedJobProcesses, startJobProcess } from '../support/series-job/job-process';
 import { createTestCompany } from '../support/test-company';
 import { createTestTemplate } from '../support/test-forms';
 import {
@@ -76,14 +77,22 @@ test('creates a visit on the 30th for a series on the 31st', async ({ server, te
   expect(await listVisitDates(team, series)).toEqual(['03-31', '04-30']);
 });
 
-test('creates each visit once when the job runs on several connections at the same time', async ({
-  server,
-  team,
-}) => {
+test('creates each visit once when two processes run the job at the same time', async ({ server, team }) => {
   const series = await createTestSeries(team, MONDAYS);
-  await Promise.all(Array.from({ length: 4 }, () => runJobOn(server, '2027-03-08')));
+  const now = convertLocalTime('2027-03-08', '08:05', SERIES_TIMEZONE);
+  const jobProcesses = await Promise.all([startJobProcess(server, now), startJobProcess(server, now)]);
+
+  // The row lock holds both processes until each has started its transaction.
+  const lockClient = await server.pool.connect();
+  await lockClient.query('BEGIN');
+  await lockClient.query('SELECT FROM series WHERE id = $1 FOR UPDATE', [series.id]);
+  const logs = Promise.all(jobProcesses.map((jobProcess) => jobProcess.runJob()));
+  await expect.poll(() => countBlockedJobProcesses(server)).toBe(2);
+  await lockClient.query('COMMIT');
+  lockClient.release();
+
+  expect(await logs).toEqual(['', '']);
   expect(await listVisitDates(team, series)).toEqual(['03-01', '03-08', '03-15', '03-22']);
-  expect(server.logLines.join()).not.toContain('Generating the visits');
 });
 
 test('creates no visit during the night', async ({ server, team }) => {
