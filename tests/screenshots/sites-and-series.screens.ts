@@ -46,10 +46,29 @@ test('series', async ({ demo, openApp }) => {
   await captureScreen(page, 'series-edit-scope');
 });
 
+test('series editor', async ({ demo, openApp }) => {
+  const page = await openApp(demo.sam);
+  await openBoardTool(page, 'Recurring visits');
+  await getButton(page, /^Check cooler temperatures/).click();
+  await getButton(page, 'Edit all visits').click();
+  await getInput(page, 'Title').waitFor();
+  await captureScreen(page, 'series-editor');
+});
+
 for (const [screenName, toolName] of [
   ['sites', 'Saved sites'],
   ['series', 'Recurring visits'],
 ]) {
+  test(`${screenName} while loading`, async ({ team, openApp }) => {
+    const page = await openApp(team.dispatcher);
+    await page.route(
+      ({ pathname }) => pathname === `/${screenName}`,
+      () => undefined,
+    );
+    await openBoardTool(page, toolName);
+    await captureScreen(page, `${screenName}-loading`);
+  });
+
   test(`${screenName} without data`, async ({ team, openApp }) => {
     const page = await openApp(team.dispatcher);
     await getText(page, 'No tasks').waitFor();
