@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { drawSitePhoto } from '@waypost/dev-server/seed/site-pictures';
+import { drawSitePhoto } from '@waypost/dev-server/seed/site-photos';
 import sharp from 'sharp';
 import { getButton, getInput, getText, openTab, updateDeviceSettings } from '../support/browser/preview-page';
 import { captureScreen, test } from '../support/browser/screenshot-test';

@@ -1,4 +1,4 @@
-import { drawSitePhoto, PHOTO_NAMES } from '@waypost/dev-server/seed/site-pictures';
+import { drawSitePhoto, PHOTO_NAMES } from '@waypost/dev-server/seed/site-photos';
 import { MAX_PHOTO_EDGE_PX } from '@waypost/domain/limits';
 import type { MediaPicker, PickedFile } from '@waypost/mobile/services/media-picker';
 import type { FakeDevice } from './fake-device';

@@ -1,4 +1,4 @@
-import { drawSitePhoto, PHOTO_NAMES } from '@waypost/dev-server/seed/site-pictures';
+import { drawSitePhoto, PHOTO_NAMES } from '@waypost/dev-server/seed/site-photos';
 import sharp from 'sharp';
 import { chooseFiles } from './form-page';
 import { getButton, getInput, getSheet, getText } from './preview-page';

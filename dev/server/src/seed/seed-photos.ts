@@ -17,7 +17,7 @@ async function renderJpeg(name: PhotoName): Promise<Buffer> {
   return jpeg;
 }
 
-/** Uploads the pictures as photos of the context's user, and returns their ids. */
+/** Uploads the named photos as the context's user, and returns their ids. */
 export async function seedPhotos(context: UserContext, photoNames: PhotoName[] = []): Promise<string[]> {
   const mediaIds: string[] = [];
   for (const name of photoNames) {
