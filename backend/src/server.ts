@@ -17,7 +17,7 @@ const CONNECTION_BACKLOG = 4096;
 /** Longer than a proxy's usual 60 s, so that the proxy never reuses a connection while it is being closed. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
-export interface Server {
+interface Server {
   context: ServerContext;
   /** Resolves with the bound port, which differs from `port` when that is 0. */
   listen(port: number, host?: string): Promise<number>;

@@ -5,7 +5,7 @@ import { ROLES, type Role } from './user';
 export const MESSAGE_PAGE_SIZE = 50;
 
 /** The messages of a thread are numbered from 1 without gaps, so 0 precedes the first message. */
-export const sequenceNumberSchema = z.int32().nonnegative();
+const sequenceNumberSchema = z.int32().nonnegative();
 
 export const messageSchema = z.object({
   id: idSchema,

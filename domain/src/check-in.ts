@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { calculateDistanceM, pointSchema, type Point } from './geo';
 import { idSchema, longTextSchema, photoIdsSchema, timestampSchema, versionSchema } from './primitives';
 
-export const MAX_AUTO_CONFIRM_ACCURACY_M = 100;
+const MAX_AUTO_CONFIRM_ACCURACY_M = 100;
 
 export const checkInStateSchema = z.enum(['pending', 'confirmed', 'rejected']);
 export type CheckInState = z.infer<typeof checkInStateSchema>;

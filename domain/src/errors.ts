@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const HTTP_STATUS_BY_ERROR_CODE = {
+const HTTP_STATUS_BY_ERROR_CODE = {
   validation_failed: 400,
   session_invalid: 401,
   user_deactivated: 401,
@@ -37,10 +37,10 @@ export function isSessionErrorCode(code: string): code is SessionErrorCode {
   return SESSION_ERROR_CODES.some((sessionErrorCode) => sessionErrorCode === code);
 }
 
-export const validationIssueSchema = z.object({ path: z.string(), message: z.string() });
+const validationIssueSchema = z.object({ path: z.string(), message: z.string() });
 export type ValidationIssue = z.infer<typeof validationIssueSchema>;
 
-export const errorDetailsSchema = z.object({
+const errorDetailsSchema = z.object({
   issues: z.array(validationIssueSchema).optional(),
   currentVersion: z.int().optional(),
   missingFieldKeys: z.array(z.string()).optional(),

@@ -4,14 +4,7 @@ import { MAX_ADDRESS_LENGTH } from './limits';
 import { createRequiredTextSchema } from './primitives';
 
 /** From the most to the least precise. `site` is an address that the company has saved before. */
-export const matchLevelSchema = z.enum([
-  'coordinates',
-  'site',
-  'address',
-  'interpolated',
-  'street',
-  'locality',
-]);
+const matchLevelSchema = z.enum(['coordinates', 'site', 'address', 'interpolated', 'street', 'locality']);
 export type MatchLevel = z.infer<typeof matchLevelSchema>;
 
 export const geocodeQuerySchema = z.object({ query: createRequiredTextSchema(MAX_ADDRESS_LENGTH) });

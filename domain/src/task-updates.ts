@@ -5,7 +5,7 @@ import type { FieldChange } from './task-event';
 import type { CommentRequest } from './task-requests';
 import type { TaskStatus } from './task-status';
 
-export interface StatusChange {
+interface StatusChange {
   status: TaskStatus;
   at: string;
   text?: string | null;

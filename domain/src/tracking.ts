@@ -13,7 +13,7 @@ export const shiftChangeSchema = z.object({ clientId: idSchema, shiftOn: z.boole
 export type ShiftChange = z.infer<typeof shiftChangeSchema>;
 
 /** Checks types only. A fix with a value out of range is discarded, and must not fail its batch. */
-export const locationFixSchema = z.object({
+const locationFixSchema = z.object({
   at: z.iso.datetime({ offset: true, error: 'must be an ISO 8601 timestamp' }),
   lat: z.number(),
   lng: z.number(),
@@ -62,7 +62,7 @@ export const suggestionQuerySchema = z.object({
 });
 
 const assigneeSuggestionSchema = z.object({ userId: idSchema, distanceM: z.number() });
-export type AssigneeSuggestion = z.infer<typeof assigneeSuggestionSchema>;
+type AssigneeSuggestion = z.infer<typeof assigneeSuggestionSchema>;
 
 export const suggestionsResponseSchema = z.object({ suggestions: z.array(assigneeSuggestionSchema) });
 export type SuggestionsResponse = z.infer<typeof suggestionsResponseSchema>;

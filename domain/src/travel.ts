@@ -23,7 +23,7 @@ const TRAVEL_PROFILES: Record<TravelMode, TravelProfile> = {
 
 const KM_PER_HOUR_IN_M_PER_SECOND = 1000 / 3600;
 
-export interface TravelEstimate {
+interface TravelEstimate {
   distanceM: number;
   durationSeconds: number;
 }

@@ -43,7 +43,7 @@ export type UpdateUserRequest = z.infer<typeof updateUserRequestSchema>;
 export const userResponseSchema = z.object({ user: userSchema });
 export type UserResponse = z.infer<typeof userResponseSchema>;
 
-export const teamMemberSchema = userSchema.extend({ openTaskCount: z.int() });
+const teamMemberSchema = userSchema.extend({ openTaskCount: z.int() });
 export type TeamMember = z.infer<typeof teamMemberSchema>;
 
 export const userListResponseSchema = z.object({ users: z.array(teamMemberSchema) });

@@ -98,7 +98,7 @@ export async function createDeployment() {
 }
 
 export type ProductionServer = Awaited<ReturnType<typeof startServerProcess>>;
-export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
+type Deployment = Awaited<ReturnType<typeof createDeployment>>;
 
 async function signInByMail({ smtpServer }: Deployment, server: ProductionServer, email: string) {
   await requireSuccess(server.api.post('/auth/code', { email }));

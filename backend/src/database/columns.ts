@@ -4,7 +4,7 @@ function getColumnName(fieldName: string): string {
   return fieldName.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 
-export interface ColumnMapping<Row> {
+interface ColumnMapping<Row> {
   /** `tasks.client_name AS "clientName", …` */
   selectList: string;
   /** `"client_name", …` */

@@ -10,7 +10,7 @@ const BATCH_SIZE = 25;
 const POLL_INTERVAL_MS = 500;
 const SCHEDULED_POLL_INTERVAL_MS = 30_000;
 
-export interface JobWorkers {
+interface JobWorkers {
   /** Resolves when the jobs in progress have finished. */
   stop(): Promise<void>;
 }

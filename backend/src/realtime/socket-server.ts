@@ -13,7 +13,7 @@ const TIMEOUT_CHECK_INTERVAL_MS = 250;
 const GOING_AWAY_CLOSE_CODE = 1001;
 const SERVICE_RESTART_CLOSE_CODE = 1012;
 
-export interface SocketServer {
+interface SocketServer {
   close(): Promise<void>;
 }
 

@@ -2,7 +2,7 @@ import type { Role } from '@waypost/domain/user';
 import type { Connection } from './connection';
 
 /** An authenticated connection. */
-export interface Subscriber {
+interface Subscriber {
   connection: Connection;
   companyId: string;
   userId: string;

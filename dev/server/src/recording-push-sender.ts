@@ -1,7 +1,7 @@
 import type { PushSender, PushToken } from '@waypost/backend/adapters/push-sender';
 import type { PushData } from '@waypost/domain/push';
 
-export interface RecordedPush {
+interface RecordedPush {
   userId: string;
   title: string;
   body: string;

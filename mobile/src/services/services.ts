@@ -29,7 +29,7 @@ export interface DeviceLocale {
   uses24HourClock: boolean;
 }
 
-export interface LinkingService {
+interface LinkingService {
   /** Rejects when no installed app handles `url`. */
   openUrl: (url: string) => Promise<unknown>;
   openSettings: () => Promise<void>;

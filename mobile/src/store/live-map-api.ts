@@ -4,7 +4,7 @@ import type { AppThunk, UserStore } from './create-store';
 import { serverApi } from './server-api';
 import { tasksChanged } from './sync-actions';
 
-export const liveMapApi = serverApi.injectEndpoints({
+const liveMapApi = serverApi.injectEndpoints({
   endpoints: (build) => ({
     listMapTasks: build.query<MapTask[], string>({
       query: (date) => ({ url: '/map-tasks', params: { date } }),

@@ -15,7 +15,7 @@ function listWriteTags(
   return listTaskTags([taskId]);
 }
 
-export const tasksApi = serverApi.injectEndpoints({
+const tasksApi = serverApi.injectEndpoints({
   endpoints: (build) => ({
     getTaskDetail: build.query<TaskDetail, string>({
       query: (taskId) => ({ url: `/tasks/${taskId}` }),

@@ -5,7 +5,7 @@ import type { StreetSegment } from './streets.queries';
 import { findNameMatches, type NameMatch } from './text/name-matching';
 import { hasDigit, type Token, tokenizeName, tokenizeText } from './text/tokens';
 
-export interface AreaMatch {
+interface AreaMatch {
   penalty: number;
   /** The query names the segment's city or postcode. */
   isConfirmed: boolean;

@@ -8,7 +8,7 @@ export type SortKey = string | number;
  * The position after a page's last row. It holds that row's values instead of its id, so that a later
  * edit of the row does not move the position.
  */
-export type TaskCursor = [sortKey: SortKey, windowStart: string, taskNumber: number];
+type TaskCursor = [sortKey: SortKey, windowStart: string, taskNumber: number];
 
 export function encodeCursor(cursor: TaskCursor): string {
   return Buffer.from(JSON.stringify(cursor)).toString('base64url');

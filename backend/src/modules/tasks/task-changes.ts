@@ -20,7 +20,7 @@ export interface RecordedTaskChange extends TaskChange {
   event: TaskEvent;
 }
 
-export type EventFields = Pick<TaskEvent, 'type'> &
+type EventFields = Pick<TaskEvent, 'type'> &
   Partial<Pick<TaskEvent, 'clientId' | 'text' | 'mediaIds' | 'lat' | 'lng' | 'details' | 'at'>>;
 
 export function buildTaskChange(

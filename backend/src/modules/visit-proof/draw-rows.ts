@@ -28,7 +28,7 @@ const PHOTO_HEIGHT = (PHOTO_WIDTH * 3) / 4;
 const SIGNATURE_SCALE = PHOTO_WIDTH / SIGNATURE_WIDTH;
 
 /** Resolves with a JPEG. */
-export type PhotoLoader = (mediaId: string) => Promise<Buffer>;
+type PhotoLoader = (mediaId: string) => Promise<Buffer>;
 
 /** Photos that do not fit in one row continue in rows without a label. */
 export function splitIntoRows(entry: ProofEntry): ProofEntry[] {

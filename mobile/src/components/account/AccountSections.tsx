@@ -23,7 +23,7 @@ const APPEARANCE_SEGMENTS: Segment<Appearance>[] = [
   { value: 'system', label: 'System', icon: 'phone-portrait' },
 ];
 
-export function getRoleLabel({ role, isAdmin }: Pick<User, 'role' | 'isAdmin'>): string {
+function getRoleLabel({ role, isAdmin }: Pick<User, 'role' | 'isAdmin'>): string {
   if (role === 'employee') return 'Field employee';
   return isAdmin ? 'Admin' : 'Dispatcher';
 }

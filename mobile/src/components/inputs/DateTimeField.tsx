@@ -18,7 +18,7 @@ interface WallClockPickerProps {
 }
 
 /** The platform's picker, open while mounted. */
-export function WallClockPicker({ title, mode, value, onChange, onClose }: WallClockPickerProps): ReactNode {
+function WallClockPicker({ title, mode, value, onChange, onClose }: WallClockPickerProps): ReactNode {
   const { DateTimePicker } = useServices();
   const isDate = mode === 'date';
   const instant = convertLocalTime(isDate ? value : '2000-01-01', isDate ? '12:00' : value, PICKER_TIMEZONE);

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { useLocationAccess } from '../../hooks/use-location';
 import type { LocationAccess } from '../../services/location-service';
 
-export interface LocationProblem {
+interface LocationProblem {
   title: string;
   /** What to change, in the words of the platform's Settings. */
   instruction: string;

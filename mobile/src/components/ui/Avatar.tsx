@@ -11,7 +11,7 @@ function getInitials(name: string): string {
     .toUpperCase();
 }
 
-export function getAvatarColor(name: string): string {
+function getAvatarColor(name: string): string {
   const hash = Array.from(name).reduce((sum, character) => (sum * 37 + character.charCodeAt(0)) >>> 0, 0);
   return avatarColors[hash % avatarColors.length] ?? avatarColors[0];
 }

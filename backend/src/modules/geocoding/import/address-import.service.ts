@@ -16,7 +16,7 @@ import { type Address, type AddressRecord, addressSchema } from './address-recor
 const BATCH_SIZE = 10_000;
 const MAX_SKIPPED_EXAMPLE_COUNT = 5;
 
-export interface ImportSummary {
+interface ImportSummary {
   readCount: number;
   importedCount: number;
   skippedCount: number;

@@ -45,7 +45,7 @@ function splitDateParts(text: string): string[] {
 }
 
 /** Returns YYYY-MM-DD. `order` matters only where both the day and the month are numbers before the year. */
-export function parseDate(text: string, order: DateOrder): string | null {
+function parseDate(text: string, order: DateOrder): string | null {
   if (EXCEL_SERIAL_PATTERN.test(text)) return addDays(EXCEL_EPOCH_DATE, Number.parseInt(text, 10));
   const parts = splitDateParts(text);
   if (parts.length !== DATE_PART_COUNT) return null;

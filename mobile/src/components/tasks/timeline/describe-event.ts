@@ -7,7 +7,7 @@ import { formatCount } from '../../../format/text';
 import type { ChipProps } from '../../ui';
 import { STATUS_APPEARANCES } from '../task-appearance';
 
-export const ATTEMPT_LABELS: Record<AttemptedAction, string> = {
+const ATTEMPT_LABELS: Record<AttemptedAction, string> = {
   accept: 'Tried to accept',
   decline: 'Tried to decline',
   check_in: 'Tried to check in',

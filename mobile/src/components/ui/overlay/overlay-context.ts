@@ -31,7 +31,7 @@ export interface OverlayActions {
   addLayer: (layer: Layer) => () => void;
 }
 
-export interface OverlayState {
+interface OverlayState {
   dialog: OpenDialog | null;
   toast: ToastContent | null;
   /** From the root layer to the topmost modal. */

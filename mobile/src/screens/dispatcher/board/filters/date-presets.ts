@@ -1,7 +1,7 @@
 import { addDays } from '@waypost/domain/time';
 import type { DateRange } from './board-filters';
 
-export interface DatePreset extends DateRange {
+interface DatePreset extends DateRange {
   label: string;
 }
 
