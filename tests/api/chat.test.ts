@@ -5,7 +5,7 @@ import { describe, expect } from 'vitest';
 import { buildErrorResponse, requireSuccess } from '../support/api-client';
 import { test } from '../support/api-test';
 import { createTestCompany } from '../support/test-company';
-import { uploadTestFile, uploadTestPhoto } from '../support/test-media';
+import { fetchMediaContent, uploadTestFile, uploadTestPhoto } from '../support/test-media';
 import { connectTestSocket, sendTestMessages } from '../support/test-socket';
 
 async function fetchMessages(user, threadId, query = '') {
@@ -133,7 +133,7 @@ describe('sending a photo', () => {
       const photo = await uploadTestPhoto(team.dispatcher);
       const socket = await connectTestSocket(server.url, team.dispatcher.token);
       await socket.sendMessage({ threadId: team.employee.id, mediaId: photo.id });
-      expect((await team[reader].api.get(`/media/${photo.id}/content`)).status).toBe(expectedStatus);
+      expect((await fetchMediaContent(team[reader], photo)).status).toBe(expectedStatus);
     },
   );
 

@@ -3,7 +3,7 @@ import { describe, expect } from 'vitest';
 import { buildErrorResponse, requireSuccess } from '../support/api-client';
 import { test } from '../support/api-test';
 import { createTestCompany } from '../support/test-company';
-import { reserveTestMedia, uploadTestFile, uploadTestPhoto } from '../support/test-media';
+import { fetchMediaContent, reserveTestMedia, uploadTestFile, uploadTestPhoto } from '../support/test-media';
 import { createTestTask, fetchTaskDetail, patchTask, postComment } from '../support/test-tasks';
 
 async function addTaskPhoto(user, task) {
@@ -21,7 +21,7 @@ async function addThreadPhoto(server, { company, dispatcher, employee }) {
 
 describe.for(['content', 'thumbnail'])('reading the %s', (variant) => {
   async function fetchStatus(user, media) {
-    const { status } = await user.api.get(`/media/${media.id}/${variant}`);
+    const { status } = await fetchMediaContent(user, media, variant);
     return status;
   }
 
@@ -71,7 +71,7 @@ describe.for(['content', 'thumbnail'])('reading the %s', (variant) => {
 
 describe('download', () => {
   async function fetchHeaders(user, media) {
-    const { headers } = await user.api.get(`/media/${media.id}/content`);
+    const { headers } = await fetchMediaContent(user, media);
     return Object.fromEntries(headers);
   }
 

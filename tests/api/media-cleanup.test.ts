@@ -7,7 +7,7 @@ import { DAY_MS, HOUR_MS } from '@waypost/domain/time';
 import { expect } from 'vitest';
 import { requireSuccess } from '../support/api-client';
 import { test } from '../support/api-test';
-import { uploadTestPhoto } from '../support/test-media';
+import { fetchMediaContent, uploadTestPhoto } from '../support/test-media';
 import { createTestTask, postComment } from '../support/test-tasks';
 
 async function runCleanupAfter(server, durationMs) {
@@ -17,7 +17,7 @@ async function runCleanupAfter(server, durationMs) {
 }
 
 async function fetchContentStatus(user, media) {
-  const { status } = await user.api.get(`/media/${media.id}/content`);
+  const { status } = await fetchMediaContent(user, media);
   return status;
 }
 

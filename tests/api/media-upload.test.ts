@@ -12,6 +12,7 @@ import { test } from '../support/api-test';
 import {
   createTestImage,
   createTestJpeg,
+  fetchMediaContent,
   postMedia,
   putMediaContent,
   reserveTestMedia,
@@ -28,7 +29,7 @@ function listTemporaryFiles(server) {
 }
 
 async function downloadContent(user, media, variant = 'content') {
-  const { body } = await user.api.get(`/media/${media.id}/${variant}`);
+  const { body } = await fetchMediaContent(user, media, variant);
   return body;
 }
 

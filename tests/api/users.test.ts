@@ -1,17 +1,8 @@
 import { describe, expect } from 'vitest';
 import { buildErrorResponse } from '../support/api-client';
 import { test } from '../support/api-test';
-import { createTestCompany, createUniqueEmail } from '../support/test-company';
+import { createTestCompany, createUniqueEmail, postInvitation } from '../support/test-company';
 import { createTestTask } from '../support/test-tasks';
-
-function postInvitation(admin, fields = {}) {
-  return admin.api.post('/users', {
-    email: createUniqueEmail(),
-    displayName: 'Priya Nair',
-    role: 'employee',
-    ...fields,
-  });
-}
 
 const patchUser = (admin, user, fields) => admin.api.patch(`/users/${user.id}`, fields);
 

@@ -57,3 +57,12 @@ export async function createTestCompany(server: TestServer, fields = {}) {
     otherEmployee: await createTestUser(server, company, { displayName: 'Diego Ramos' }),
   };
 }
+
+export function postInvitation(admin, fields = {}) {
+  return admin.api.post('/users', {
+    email: createUniqueEmail(),
+    displayName: 'Priya Nair',
+    role: 'employee',
+    ...fields,
+  });
+}

@@ -52,3 +52,7 @@ export function uploadTestFile(user, { content = Buffer.from('%PDF-1.7 invoice')
     ...fields,
   });
 }
+
+export function fetchMediaContent(user, media, variant = 'content') {
+  return user.api.get(`/media/${media.id}/${variant}`);
+}
