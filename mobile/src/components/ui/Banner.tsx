@@ -4,7 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { SEVERITY_ICONS, type Severity } from './severity';
 import { Text } from './Text';
-import { addOpacity, darkColors, radii, sizes, spacing } from './theme/tokens';
+import { addOpacity, darkColors, getTintColor, radii, sizes, spacing } from './theme/tokens';
 import { Touchable } from './Touchable';
 
 export interface BannerProps {
@@ -18,11 +18,9 @@ export interface BannerProps {
 }
 
 export function Banner({ severity, title, message, icon, onPress, actionLabel }: BannerProps): ReactNode {
-  // The light theme's colours are too dark to make a clean tint.
-  const color = darkColors[severity];
   const style = [
     styles.banner,
-    { backgroundColor: addOpacity(color, 0.12), borderColor: addOpacity(color, 0.4) },
+    { backgroundColor: getTintColor(severity), borderColor: addOpacity(darkColors[severity], 0.4) },
   ];
   const content = (
     <Row flex align="flex-start">

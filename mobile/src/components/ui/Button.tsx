@@ -4,7 +4,7 @@ import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles, useTheme } from './theme/theme';
-import { addOpacity, gradients, radii, sizes, spacing, type ColorName } from './theme/tokens';
+import { addOpacity, getTintColor, gradients, radii, sizes, spacing, type ColorName } from './theme/tokens';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'link';
@@ -57,7 +57,7 @@ export function Button({
         styles.button,
         { borderRadius },
         isCompact && styles.compact,
-        isDisabled && !isLink ? styles.secondary : styles[variant],
+        isDisabled && !isLink ? styles.disabled : styles[variant],
         flex && styles.flex,
       ]}
     >
@@ -88,6 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: `0 6px 18px ${addOpacity(gradients.primary[1], 0.26)}`,
   },
   secondary: { backgroundColor: colors.raisedSurface },
-  danger: { backgroundColor: addOpacity(colors.error) },
+  danger: { backgroundColor: getTintColor('error') },
+  disabled: { backgroundColor: addOpacity(colors.raisedSurface, 0.5) },
   link: { minHeight: sizes.touchTarget, paddingHorizontal: 0, gap: 6 },
 }));

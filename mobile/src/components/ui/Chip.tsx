@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
-import { useTheme } from './theme/theme';
-import { addOpacity, radii, spacing, type ColorName } from './theme/tokens';
+import { getTintColor, radii, spacing, type ColorName } from './theme/tokens';
 
 export interface ChipProps {
   label: string;
@@ -15,9 +14,8 @@ export interface ChipProps {
 }
 
 export function Chip({ label, icon, color, isPlain }: ChipProps): ReactNode {
-  const { colors } = useTheme();
   return (
-    <Row gap="xs" style={!isPlain && [styles.pill, { backgroundColor: addOpacity(colors[color]) }]}>
+    <Row gap="xs" style={!isPlain && [styles.pill, { backgroundColor: getTintColor(color) }]}>
       <Icon name={icon} size={13} color={color} />
       <Text variant="label" color={color} numberOfLines={1}>
         {label}

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles, useTheme } from './theme/theme';
-import { radii, sizes, spacing, type ColorName } from './theme/tokens';
+import { getTintColor, radii, sizes, spacing, type ColorName } from './theme/tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
 type FilterChipProps = TouchableProps & {
@@ -32,6 +32,7 @@ export function FilterChip({
       style={[styles.chip, isSelected && { borderColor: colors[color] }, style]}
       {...props}
     >
+      {isSelected && <View style={[StyleSheet.absoluteFill, { backgroundColor: getTintColor(color) }]} />}
       {icon && <Icon name={icon} size={15} color={color} />}
       <Text variant="secondaryStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {label}
@@ -71,6 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+    overflow: 'hidden',
   },
   bar: { flexGrow: 0, flexShrink: 0 },
   barContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

@@ -2,7 +2,7 @@ import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ioni
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from './theme/theme';
-import { addOpacity, radii, sizes, type ColorName } from './theme/tokens';
+import { getTintColor, radii, sizes, type ColorName } from './theme/tokens';
 
 export type IconName = IoniconsIconName;
 
@@ -25,7 +25,6 @@ export function IconTile({
   color = 'accent',
   isRound,
 }: IconProps & { isRound?: boolean }): ReactNode {
-  const { colors } = useTheme();
   return (
     <View
       style={{
@@ -34,7 +33,7 @@ export function IconTile({
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: isRound ? radii.pill : size * 0.32,
-        backgroundColor: addOpacity(colors[color]),
+        backgroundColor: getTintColor(color),
       }}
     >
       <Icon name={name} size={Math.round(size * 0.48)} color={color} />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { createThemedStyles, useTheme } from './theme/theme';
-import { addOpacity, radii, sizes, type ColorName } from './theme/tokens';
+import { addOpacity, getTintColor, radii, sizes, type ColorName } from './theme/tokens';
 import { Touchable } from './Touchable';
 
 /** `header` sits on the header gradient, and `surface` floats over a map or photo. */
@@ -36,8 +36,7 @@ export function IconButton({
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const variantStyle =
-    variant === 'tinted' ? { backgroundColor: addOpacity(colors[color]) } : styles[variant];
+  const variantStyle = variant === 'tinted' ? { backgroundColor: getTintColor(color) } : styles[variant];
   return (
     <Touchable
       label={label}

@@ -11,7 +11,7 @@ import { playHaptic } from './haptics';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles, useTheme } from './theme/theme';
-import { addOpacity, fonts, radii, spacing } from './theme/tokens';
+import { addOpacity, fonts, getTintColor, radii, spacing } from './theme/tokens';
 import { Touchable } from './Touchable';
 
 const TAB_BAR_HEIGHT = 68;
@@ -134,7 +134,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   tabs: { flex: 1, flexDirection: 'row', padding: 6, backgroundColor: addOpacity(colors.surface, 0.92) },
   tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 3, paddingHorizontal: spacing.xs },
-  highlight: { borderRadius: radii.card, backgroundColor: addOpacity(colors.accent, 0.12) },
+  highlight: { borderRadius: radii.card, backgroundColor: getTintColor('accent') },
   label: { fontFamily: fonts.semibold },
   badge: { position: 'absolute', top: 2, left: '54%' },
 }));

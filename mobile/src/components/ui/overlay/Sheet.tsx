@@ -116,6 +116,17 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: HORIZONTAL_PADDING,
     paddingRight: spacing.sm,
   },
-  content: { gap: spacing.lg, paddingHorizontal: HORIZONTAL_PADDING, paddingVertical: spacing.sm },
-  footer: { paddingHorizontal: HORIZONTAL_PADDING, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: HORIZONTAL_PADDING,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  footer: {
+    paddingHorizontal: HORIZONTAL_PADDING,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

@@ -105,3 +105,8 @@ export function addOpacity(hexColor: string, opacity = 0.14): string {
       .padStart(2, '0')
   );
 }
+
+/** The background of a chip or an icon. Both themes use the dark theme's colour: the light theme's turns grey. */
+export function getTintColor(colorName: ColorName): string {
+  return addOpacity(darkColors[colorName]);
+}

@@ -9,14 +9,13 @@ import {
 import { SERIES_HORIZON_DAYS } from '@waypost/domain/series';
 import { addDays } from '@waypost/domain/time';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { View } from 'react-native';
 import { DateTimeField } from '../../../components/inputs/DateTimeField';
 import { Stepper } from '../../../components/inputs/Stepper';
 import {
-  addOpacity,
   Banner,
   Button,
-  createThemedStyles,
   Divider,
   FilterChip,
   Row,
@@ -50,7 +49,6 @@ interface InputProps<Value> {
 }
 
 function WeekdayChips({ value, onChange }: InputProps<number[]>): ReactNode {
-  const styles = useStyles();
   const formatter = useFormatter();
 
   function toggleWeekday(toggledWeekday: number): void {
@@ -68,7 +66,7 @@ function WeekdayChips({ value, onChange }: InputProps<number[]>): ReactNode {
           label={formatWeekday(weekday, formatter)}
           isSelected={value.includes(weekday)}
           onPress={() => toggleWeekday(weekday)}
-          style={[styles.weekday, value.includes(weekday) && styles.selectedWeekday]}
+          style={styles.weekday}
         />
       ))}
     </Row>
@@ -178,7 +176,6 @@ export function RepeatSheet({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   weekday: { flexGrow: 1, minWidth: sizes.touchTarget, paddingHorizontal: 0 },
-  selectedWeekday: { backgroundColor: addOpacity(colors.accent) },
-}));
+});

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { addOpacity, Card, Column, createThemedStyles, radii, spacing, Text } from '../../../components/ui';
+import { Card, Column, createThemedStyles, getTintColor, radii, spacing, Text } from '../../../components/ui';
 
 /** Shows the columns that every file needs. */
 export function ExampleTable({
@@ -58,7 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
   headerCell: {
     paddingLeft: spacing.sm,
     paddingVertical: spacing.sm,
-    backgroundColor: addOpacity(colors.accent),
+    backgroundColor: getTintColor('accent'),
   },
   cell: {
     paddingLeft: spacing.sm,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet } from 'react-native';
-import { addOpacity, darkColors, Icon, sizes, spacing, Text, Touchable } from '../../../../components/ui';
+import { getTintColor, Icon, sizes, spacing, Text, Touchable } from '../../../../components/ui';
 import type { TableLayout } from './table-layout';
 
 interface FailedVisitBarProps {
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    backgroundColor: addOpacity(darkColors.warning),
+    backgroundColor: getTintColor('warning'),
   },
   message: { flex: 1 },
 });
