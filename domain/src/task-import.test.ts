@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { MAX_JSON_BODY_BYTES, MAX_TEXT_LENGTH } from './limits';
-import { listMissingFields, MAX_IMPORT_BATCH_SIZE, splitIntoBatches } from './task-import';
+import { listMissingImportFields, MAX_IMPORT_BATCH_SIZE, splitIntoBatches } from './task-import';
 
 describe('splitIntoBatches', () => {
   test('starts a new batch at the row limit', () => {
@@ -19,12 +19,12 @@ describe('splitIntoBatches', () => {
   });
 });
 
-describe('listMissingFields', () => {
+describe('listMissingImportFields', () => {
   test('requires a title, an address and a date', () => {
-    expect(listMissingFields(['client', null])).toEqual(['title', 'address', 'date']);
+    expect(listMissingImportFields(['client', null])).toEqual(['title', 'address', 'date']);
   });
 
   test('accepts coordinates for the address and From for the date', () => {
-    expect(listMissingFields(['title', 'latitude', 'longitude', 'from'])).toEqual([]);
+    expect(listMissingImportFields(['title', 'latitude', 'longitude', 'from'])).toEqual([]);
   });
 });

@@ -187,7 +187,7 @@ export function getRowState({ errors, existingTaskNumber }: ImportRow): RowState
 }
 
 /** Coordinates can replace the address, and From can hold the date. */
-export function listMissingFields(fields: (ImportField | null)[]): ImportField[] {
+export function listMissingImportFields(fields: (ImportField | null)[]): ImportField[] {
   const availableFields = new Set(fields);
   if (availableFields.has('latitude') && availableFields.has('longitude')) availableFields.add('address');
   if (availableFields.has('from')) availableFields.add('date');

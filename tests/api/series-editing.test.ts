@@ -8,7 +8,7 @@ import {
   buildWeeklyRecurrence,
   createTestSeries,
   listVisitDates,
-  listVisits,
+  fetchVisits,
   SERIES_TIMEZONE,
 } from '../support/test-series';
 import { patchTask, postCheckIn, postReplacement, postStatus } from '../support/test-tasks';
@@ -22,7 +22,7 @@ const test = apiTest
   .extend('series', ({ team }) =>
     createTestSeries(team, { startDate: '2027-03-01', recurrence: buildWeeklyRecurrence([1]) }),
   )
-  .extend('visits', ({ team, series }) => listVisits(team, series));
+  .extend('visits', ({ team, series }) => fetchVisits(team, series));
 
 function patchSeries({ dispatcher }, series, fields) {
   return dispatcher.api.patch(`/series/${series.id}`, {
@@ -37,7 +37,7 @@ function postSeriesEnd({ dispatcher }, series, fields = {}) {
 }
 
 async function listVisitValues(team, series, fieldName) {
-  return (await listVisits(team, series)).map((visit) => visit[fieldName]);
+  return (await fetchVisits(team, series)).map((visit) => visit[fieldName]);
 }
 
 test('edits a visit and those that follow, but not earlier ones', async ({ team, series, visits }) => {
@@ -48,7 +48,10 @@ test('edits a visit and those that follow, but not earlier ones', async ({ team,
 test('keeps what was edited on one visit alone', async ({ team, series, visits }) => {
   await patchTask(team.dispatcher, visits[2], { comments: 'Bring a ladder' });
   await patchSeries(team, series, { title: 'Defrost' });
-  expect((await listVisits(team, series))[2]).toMatchObject({ title: 'Defrost', comments: 'Bring a ladder' });
+  expect((await fetchVisits(team, series))[2]).toMatchObject({
+    title: 'Defrost',
+    comments: 'Bring a ladder',
+  });
 });
 
 test('moves the visits to a new local time on both sides of a daylight-saving change', async ({
@@ -92,7 +95,7 @@ test('creates the visits again when the end date is removed', async ({ team, ser
 test('replaces an accepted visit when the assignee changes', async ({ team, series, visits }) => {
   await postStatus(team.employee, visits[2], 'accepted');
   await patchSeries(team, series, { assigneeId: team.otherEmployee.id });
-  expect((await listVisits(team, series)).slice(2)).toMatchObject([
+  expect((await fetchVisits(team, series)).slice(2)).toMatchObject([
     { status: 'cancelled' },
     { status: 'assigned', assigneeId: team.otherEmployee.id, replacesTaskId: visits[2].id },
   ]);

@@ -12,7 +12,7 @@ import {
   buildWeeklyRecurrence,
   createTestSeries,
   listVisitDates,
-  listVisits,
+  fetchVisits,
   postSeries,
   SERIES_TIMEZONE,
 } from '../support/test-series';
@@ -37,7 +37,7 @@ function runJobOn(server, date, timeOfDay?) {
 
 async function generateFourthVisit(server, team, series) {
   await runJobOn(server, '2027-03-08');
-  return (await listVisits(team, series))[3];
+  return (await fetchVisits(team, series))[3];
 }
 
 test('creates the visits of the next 14 days at once', async ({ team }) => {
@@ -50,12 +50,12 @@ test('creates the visits of the next 14 days at once', async ({ team }) => {
 
 test('gives each visit the fields of the series', async ({ team }) => {
   const fields = { priority: 'high', comments: 'Ring twice', checkInRadiusM: 60 };
-  const [, visit] = await listVisits(team, await createTestSeries(team, { ...MONDAYS, ...fields }));
+  const [, visit] = await fetchVisits(team, await createTestSeries(team, { ...MONDAYS, ...fields }));
   expect(visit).toMatchObject({ ...fields, status: 'assigned', assigneeId: team.employee.id });
 });
 
 test('keeps the local time when daylight saving starts', async ({ team }) => {
-  const [, before, after] = await listVisits(team, await createTestSeries(team, MONDAYS));
+  const [, before, after] = await fetchVisits(team, await createTestSeries(team, MONDAYS));
   expect([before.windowStart, after.windowStart]).toEqual([
     '2027-03-08T14:00:00.000Z',
     '2027-03-15T13:00:00.000Z',
@@ -98,7 +98,7 @@ test('creates each visit once when two processes run the job at the same time', 
 test('creates no visit during the night', async ({ server, team }) => {
   const series = await createTestSeries(team, MONDAYS);
   await runJobOn(server, '2027-03-08', '00:05');
-  expect(await listVisits(team, series)).toHaveLength(3);
+  expect(await fetchVisits(team, series)).toHaveLength(3);
 });
 
 test('creates no visit after the end date', async ({ server, team }) => {
@@ -108,7 +108,7 @@ test('creates no visit after the end date', async ({ server, team }) => {
 
 test('does not bring back a visit that was cancelled on its own', async ({ server, team }) => {
   const series = await createTestSeries(team, MONDAYS);
-  await postStatus(team.dispatcher, (await listVisits(team, series))[2], 'cancelled');
+  await postStatus(team.dispatcher, (await fetchVisits(team, series))[2], 'cancelled');
   await runJobOn(server, '2027-03-08');
   expect(await listVisitDates(team, series)).toEqual(['03-01', '03-08', '03-22']);
 });

@@ -3,7 +3,7 @@ import { createTestCompany, createUniqueEmail } from './test-company';
 import { createPlannableTask } from './test-day-plans';
 import { createTestTemplate, putFormResponse } from './test-forms';
 import { reserveTestMedia, uploadTestPhoto } from './test-media';
-import { createTestSeries, listVisits } from './test-series';
+import { createTestSeries, fetchVisits } from './test-series';
 import type { TestServer } from './test-server';
 import { createTestSite } from './test-sites';
 import { sendTestMessages } from './test-socket';
@@ -38,7 +38,7 @@ export async function createScenario(server: TestServer) {
   ]);
   const [{ checkIn }, [visit]] = await Promise.all([
     requireSuccess(postCheckIn(employee, visitedTask, { distanceM: 400 })),
-    listVisits(team, series),
+    fetchVisits(team, series),
     requireSuccess(postComment(employee, task, { text, mediaIds: [photo.id] })),
     requireSuccess(putFormResponse(employee, task, { notes: text })),
   ]);

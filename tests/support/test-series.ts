@@ -30,12 +30,12 @@ export async function createTestSeries(team, fields = {}) {
 }
 
 /** The tasks of `series` in date order, cancelled ones included. */
-export async function listVisits({ admin }, series) {
+export async function fetchVisits({ admin }, series) {
   return (await requireSuccess(admin.api.get(`/tasks?seriesId=${series.id}&limit=200`))).tasks;
 }
 
 /** The MM-DD dates of the visits that are not cancelled. */
 export async function listVisitDates(team, series) {
-  const visits = (await listVisits(team, series)).filter(({ status }) => status !== 'cancelled');
+  const visits = (await fetchVisits(team, series)).filter(({ status }) => status !== 'cancelled');
   return visits.map((visit) => getLocalDate(visit.windowStart, SERIES_TIMEZONE).slice(5));
 }

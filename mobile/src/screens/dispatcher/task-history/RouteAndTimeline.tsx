@@ -8,9 +8,9 @@ import { useHasMap } from '../../../components/map/use-map-components';
 import { TaskTimeline } from '../../../components/tasks/timeline/TaskTimeline';
 import { Banner, SectionHeader } from '../../../components/ui';
 import { useGetTaskTrackQuery } from '../../../store/tracks-api';
-import { RouteCard } from './RouteCard';
 import { RouteSheet } from './RouteSheet';
 import { locateEvent } from './visit-route';
+import { VisitRouteCard } from './VisitRouteCard';
 
 const EMPTY_TRACK: Track = { segments: [], distanceM: 0 };
 
@@ -26,7 +26,7 @@ export function RouteAndTimeline({ detail }: { detail: TaskDetail }): ReactNode 
 
   return (
     <>
-      <RouteCard
+      <VisitRouteCard
         detail={detail}
         track={track}
         isTrackLoaded={isTrackLoaded}

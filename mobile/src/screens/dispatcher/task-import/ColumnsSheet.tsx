@@ -1,7 +1,7 @@
 import {
   IMPORT_FIELD_LABELS,
   importFieldSchema,
-  listMissingFields,
+  listMissingImportFields,
   type ImportColumn,
   type ImportField,
 } from '@waypost/domain/task-import';
@@ -49,7 +49,7 @@ export function ColumnsSheet({ initialColumns, onApply, onClose }: ColumnsSheetP
   const [columns, setColumns] = useState(initialColumns);
   const [editedColumn, setEditedColumn] = useState<ImportColumn>();
   const fields = columns.map(({ field }) => field);
-  const missingLabels = listMissingFields(fields).map(getFieldLabel);
+  const missingLabels = listMissingImportFields(fields).map(getFieldLabel);
 
   /** Takes `field` away from the column that had it. */
   function assignField(field: ColumnField): void {

@@ -1,4 +1,4 @@
-import { listMissingFields, type ImportPreview } from '@waypost/domain/task-import';
+import { listMissingImportFields, type ImportPreview } from '@waypost/domain/task-import';
 import { useState, type ReactNode } from 'react';
 import { ColumnsSheet } from './ColumnsSheet';
 import { DateOrderQuestion } from './DateOrderQuestion';
@@ -19,7 +19,7 @@ export function FilePreview({ taskImport, preview, onOpenSettings }: FilePreview
   const openColumnsSheet = (): void => setIsColumnsSheetOpen(true);
 
   function renderContent(): ReactNode {
-    const missingFields = listMissingFields(preview.columns.map(({ field }) => field));
+    const missingFields = listMissingImportFields(preview.columns.map(({ field }) => field));
     if (missingFields.length > 0) {
       return (
         <MissingColumnsMessage

@@ -3,7 +3,7 @@ import {
   applyLocations,
   getRowState,
   listAddressesToGeocode,
-  listMissingFields,
+  listMissingImportFields,
   type ImportOptions,
   type ImportPreview,
   type ImportRow,
@@ -41,7 +41,7 @@ function groupRows(rows: ImportRow[]): TaskImport['rowsByFilter'] {
 
 /** Questions come before geocoding, which is the slow step. */
 function hasOpenQuestion({ ambiguousDate, columns }: ImportPreview): boolean {
-  return ambiguousDate !== null || listMissingFields(columns.map(({ field }) => field)).length > 0;
+  return ambiguousDate !== null || listMissingImportFields(columns.map(({ field }) => field)).length > 0;
 }
 
 /** Returns a function whose latest signal aborts when the component unmounts. */

@@ -49,7 +49,10 @@ function RouteFigures({ detail, track, isTrackLoaded }: RouteFiguresProps): Reac
   );
 }
 
-export function RouteCard({ onExpand, ...props }: RouteFiguresProps & { onExpand: () => void }): ReactNode {
+export function VisitRouteCard({
+  onExpand,
+  ...props
+}: RouteFiguresProps & { onExpand: () => void }): ReactNode {
   const { detail, track } = props;
   const hasMap = useHasMap();
   const wasAccepted = findAcceptance(detail.events) !== undefined;
