@@ -2,6 +2,7 @@ import type { FieldDefinition } from '@waypost/domain/form-template';
 import { MAX_TEMPLATE_FIELD_COUNT } from '@waypost/domain/limits';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { describeField, FIELD_APPEARANCES } from '../../../components/forms/field-appearance';
 import { AddButton } from '../../../components/media/AddButton';
 import {
   Column,
@@ -15,7 +16,6 @@ import {
   useOverlay,
 } from '../../../components/ui';
 import { useServices } from '../../../services/services-context';
-import { describeField, FIELD_APPEARANCES } from './field-appearance';
 import { FieldSheet } from './FieldSheet';
 
 interface FieldListProps {

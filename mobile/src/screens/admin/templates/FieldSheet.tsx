@@ -2,6 +2,7 @@ import { FIELD_TYPES, isMediaFieldType, type FieldDefinition } from '@waypost/do
 import { MAX_NAME_LENGTH } from '@waypost/domain/limits';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { FIELD_APPEARANCES } from '../../../components/forms/field-appearance';
 import {
   Button,
   ControlledTextField,
@@ -11,7 +12,6 @@ import {
   Sheet,
   SwitchRow,
 } from '../../../components/ui';
-import { FIELD_APPEARANCES } from './field-appearance';
 import { convertToFieldInputs, resolveFieldInputs } from './template-inputs';
 
 const TYPE_SEGMENTS = FIELD_TYPES.map((type) => ({ value: type, label: FIELD_APPEARANCES[type].label }));

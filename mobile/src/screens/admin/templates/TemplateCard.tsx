@@ -1,6 +1,7 @@
 import { FIELD_TYPES, type FormTemplate } from '@waypost/domain/form-template';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { describeFields, FIELD_APPEARANCES } from '../../../components/forms/field-appearance';
 import {
   Chip,
   Column,
@@ -12,7 +13,6 @@ import {
   Text,
   TouchableCard,
 } from '../../../components/ui';
-import { describeFields, FIELD_APPEARANCES } from './field-appearance';
 
 interface TemplateCardProps {
   template: FormTemplate;

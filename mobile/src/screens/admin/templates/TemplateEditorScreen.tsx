@@ -2,6 +2,7 @@ import type { TemplateContent } from '@waypost/domain/form-template';
 import { MAX_NAME_LENGTH } from '@waypost/domain/limits';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { describeFields } from '../../../components/forms/field-appearance';
 import { StackHeader } from '../../../components/layout/ScreenHeaders';
 import {
   Banner,
@@ -16,7 +17,6 @@ import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useDiscardConfirmation } from '../../../hooks/use-discard-confirmation';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useListTemplatesQuery } from '../../../store/templates-api';
-import { describeFields } from './field-appearance';
 import { FieldList } from './FieldList';
 import { resolveTemplateInputs } from './template-inputs';
 import { TemplatePreviewSheet } from './TemplatePreviewSheet';

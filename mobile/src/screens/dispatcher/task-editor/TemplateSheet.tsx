@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { describeFields } from '../../../components/forms/field-appearance';
 import { OptionRow, QueryContent, Sheet, Skeleton, Text } from '../../../components/ui';
 import { useListTemplatesQuery } from '../../../store/templates-api';
-import { describeFields } from '../../admin/templates/field-appearance';
 
 interface TemplateSheetProps {
   value: string | null;

@@ -4,8 +4,8 @@ import {
   type FieldDefinition,
   type FieldType,
 } from '@waypost/domain/form-template';
-import type { ColorName, IconName } from '../../../components/ui';
-import { formatCount } from '../../../format/text';
+import { formatCount } from '../../format/text';
+import type { ColorName, IconName } from '../ui';
 
 export const FIELD_APPEARANCES: Record<FieldType, { label: string; icon: IconName; color: ColorName }> = {
   text: { label: 'Text', icon: 'text', color: 'info' },
