@@ -9,7 +9,7 @@ import { selectInterruptedNote } from '../../store/drafts-slice';
 import { useAppSelector } from '../../store/hooks';
 import { selectTaskMutations } from '../../store/queue/queue-selectors';
 import { DeliveryChip, getDeliveryAppearance } from '../queue/DeliveryChip';
-import { Card, Chip, Icon, Row, spacing, Text, Touchable, type ChipProps } from '../ui';
+import { Card, Chip, FadeIn, Icon, Row, spacing, Text, Touchable, type ChipProps } from '../ui';
 import { splitAddress } from './split-address';
 import { PRIORITY_APPEARANCES, STATUS_APPEARANCES } from './task-appearance';
 import { PriorityLabel, StatusChip } from './TaskChips';
@@ -78,7 +78,9 @@ export function TaskCard({
             <Text variant="secondaryStrong">{windowText}</Text>
             {task.priority !== 'normal' && <PriorityLabel priority={task.priority} />}
           </Row>
-          <StatusChip status={task.status} />
+          <FadeIn key={task.status}>
+            <StatusChip status={task.status} />
+          </FadeIn>
         </Row>
         <Text
           variant="cardTitle"

@@ -2,7 +2,7 @@ import type { Task } from '@waypost/domain/task';
 import { isOpenStatus } from '@waypost/domain/task-status';
 import { useState, type ReactNode } from 'react';
 import { StackHeader } from '../../../components/layout/ScreenHeaders';
-import { Screen } from '../../../components/ui';
+import { Column, FadeIn, Screen, spacing } from '../../../components/ui';
 import { useCurrentPosition } from '../../../hooks/use-location';
 import type { ScreenProps } from '../../../navigation/routes';
 import type { TaskEntry } from '../../../store/employee-tasks/task-entry';
@@ -24,7 +24,11 @@ export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>): ReactNod
     const { task } = entry;
     const openSheet = (name: SheetName): void => setSheet({ name, task });
     const footer = isOpenStatus(task.status) && (
-      <TaskActions task={task} position={position} onOpenSheet={openSheet} />
+      <FadeIn key={task.status} offsetY={spacing.md}>
+        <Column>
+          <TaskActions task={task} position={position} onOpenSheet={openSheet} />
+        </Column>
+      </FadeIn>
     );
     return (
       <TaskLayout task={task} position={position} footer={footer}>
