@@ -65,7 +65,7 @@ test('reports with 500 employees and nothing completed', async ({ server, team, 
     [team.company.id],
   );
   const employee = await createTestUser(server, team.company, {
-    displayName: 'Александра Константиновна Преображенская-Рождественская',
+    displayName: 'Şükrüye Gülçin Işıl Çağlayangil Büyükkaraağaçlıoğlu İncesözlü',
   });
   for (const status of ['assigned', 'accepted', 'in_progress', 'declined', 'cancelled'])
     await createTestTask({ ...team, employee }, { status });

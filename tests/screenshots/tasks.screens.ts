@@ -125,7 +125,7 @@ test('long text, overdue and several new tasks', async ({ team, openApp }) => {
   const task = await createTestTask(team, {
     title: 'Ежеквартальное обслуживание холодильных камер и морозильников',
     address: 'Большой Николоворобинский переулок, дом 9, корпус 1, подъезд 4, Москва',
-    clientName: 'Общество с ограниченной ответственностью «Северные продукты»',
+    clientName: 'Işıkoğlu Soğutma ve İklimlendirme Sanayi Ticaret Limited Şirketi',
     clientPhone: '+7 495 555-01-42',
     reference: 'ЗН-2027-000418',
     priority: 'urgent',

@@ -4,8 +4,8 @@ import { createEmptyTestCompany } from '../support/test-company';
 
 test('team', async ({ demo, openApp }) => {
   await demo.alex.api.post('/users', {
-    email: 'aleksandra.preobrazhenskaya-rozhdestvenskaya@example.com',
-    displayName: 'Александра Константиновна Преображенская-Рождественская',
+    email: 'sukruye.caglayangil-buyukkaraagaclioglu@example.com',
+    displayName: 'Şükrüye Gülçin Işıl Çağlayangil Büyükkaraağaçlıoğlu İncesözlü',
     role: 'employee',
   });
   await demo.alex.api.patch(`/users/${demo.sam.id}`, { active: false });
@@ -16,7 +16,7 @@ test('team', async ({ demo, openApp }) => {
   await captureSheet(page, /^Alex Kim/, 'team-last-admin');
 
   await page.getByRole('radio', { name: 'Invited' }).click();
-  await captureSheet(page, /^Александра/, 'team-member-invited');
+  await captureSheet(page, /^Şükrüye/, 'team-member-invited');
   await page.getByRole('radio', { name: 'Deactivated' }).click();
   await captureSheet(page, /^Sam Rivera/, 'team-member-deactivated');
 

@@ -1,5 +1,6 @@
-import type { User } from '@waypost/domain/user';
 import type { ReactNode } from 'react';
+import { describeRole } from '../../format/roles';
+import { useFormatter } from '../../hooks/use-formatter';
 import { useSignOut } from '../../hooks/use-sign-out';
 import { selectCompany, selectUser } from '../../store/account-slice';
 import { useAppSelector } from '../../store/hooks';
@@ -15,18 +16,12 @@ import {
   type Segment,
 } from '../ui';
 import { useAppearance, type Appearance } from '../ui/theme/ThemeProvider';
-import { useFormatter } from '../../hooks/use-formatter';
 
 const APPEARANCE_SEGMENTS: Segment<Appearance>[] = [
   { value: 'dark', label: 'Dark', icon: 'moon' },
   { value: 'light', label: 'Light', icon: 'sunny' },
   { value: 'system', label: 'System', icon: 'phone-portrait' },
 ];
-
-function getRoleLabel({ role, isAdmin }: Pick<User, 'role' | 'isAdmin'>): string {
-  if (role === 'employee') return 'Field employee';
-  return isAdmin ? 'Admin' : 'Dispatcher';
-}
 
 export function AccountCard(): ReactNode {
   const user = useAppSelector(selectUser);
@@ -42,7 +37,7 @@ export function AccountCard(): ReactNode {
       <ListRow
         leading={<IconTile name="business" />}
         title={company.name}
-        subtitle={`${getRoleLabel(user)} · ${formatter.formatTimezone()}`}
+        subtitle={`${describeRole(user)} · ${formatter.formatTimezone()}`}
       />
     </ListCard>
   );

@@ -16,9 +16,9 @@ import {
   SwitchRow,
   type SheetProps,
 } from '../../../components/ui';
+import { ROLE_LABELS } from '../../../format/roles';
 import { pickChangedValues } from '../../../forms/changed-values';
 import { useAsyncAction } from '../../../hooks/use-async-action';
-import { ROLE_LABELS } from './member-state';
 import { OpenTasksBanner } from './OpenTasksBanner';
 
 const memberInputsSchema = userSchema.pick({ displayName: true, email: true, role: true, isAdmin: true });

@@ -2,9 +2,10 @@ import type { TeamMember } from '@waypost/domain/user';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar, Chip, Column, Row, spacing, Text, TouchableCard } from '../../../components/ui';
+import { describeRole } from '../../../format/roles';
 import { formatCount } from '../../../format/text';
 import { useSession } from '../../../session/session-context';
-import { describeRole, getMemberState, STATE_APPEARANCES } from './member-state';
+import { getMemberState, STATE_APPEARANCES } from './member-state';
 
 interface MemberRowProps {
   member: TeamMember;

@@ -12,12 +12,13 @@ import {
   useOverlay,
   type ButtonProps,
 } from '../../../components/ui';
+import { describeRole } from '../../../format/roles';
 import { getFirstName } from '../../../format/text';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useSession } from '../../../session/session-context';
 import { useResendInvitationMutation, useUpdateUserMutation } from '../../../store/users-api';
 import { DeactivateSheet } from './DeactivateSheet';
-import { describeRole, getMemberState, STATE_APPEARANCES } from './member-state';
+import { getMemberState, STATE_APPEARANCES } from './member-state';
 import { MemberDetails } from './MemberDetails';
 import { MemberFormSheet, type MemberInputs } from './MemberFormSheet';
 
@@ -139,7 +140,7 @@ export function MemberSheet({ member, isLastAdmin, onClose }: MemberSheetProps):
       {openSheet === 'edit' && (
         <MemberFormSheet
           title={`Edit ${getFirstName(displayName)}`}
-          subtitle="Changes reach their phone at once."
+          subtitle="Changes reach their phone at once"
           member={member}
           isLastAdmin={isLastAdmin}
           submitLabel="Save"

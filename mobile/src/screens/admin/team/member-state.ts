@@ -1,4 +1,4 @@
-import { isInvitationPending, type Role, type TeamMember, type User } from '@waypost/domain/user';
+import { isInvitationPending, type TeamMember, type User } from '@waypost/domain/user';
 import type { ChipProps } from '../../../components/ui';
 
 export const MEMBER_STATES = ['on_shift', 'active', 'invited', 'deactivated'] as const;
@@ -11,8 +11,6 @@ export const STATE_APPEARANCES: Record<MemberState, ChipProps> = {
   deactivated: { label: 'Deactivated', icon: 'ban', color: 'secondaryText' },
 };
 
-export const ROLE_LABELS: Record<Role, string> = { employee: 'Employee', dispatcher: 'Dispatcher' };
-
 export function getMemberState(user: User): MemberState {
   if (!user.active) return 'deactivated';
   if (user.shiftOn) return 'on_shift';
@@ -23,10 +21,6 @@ export function getMemberState(user: User): MemberState {
 export function hasState(user: User, state: MemberState): boolean {
   const ownState = getMemberState(user);
   return ownState === state || (ownState === 'on_shift' && state === 'active');
-}
-
-export function describeRole({ role, isAdmin }: User): string {
-  return isAdmin ? 'Dispatcher and admin' : ROLE_LABELS[role];
 }
 
 export function isLastAdmin(member: TeamMember, members: TeamMember[]): boolean {

@@ -24,13 +24,13 @@ export function BoardMenu({
     {
       title: 'Plan the day',
       subtitle: 'Share out tasks and order the routes',
-      icon: 'git-branch-outline',
+      icon: 'git-branch',
       onPress: () => navigation.navigate('DayPlan', { date: planDate }),
     },
     {
       title: 'Select tasks',
       subtitle: 'Assign, reschedule or cancel several',
-      icon: 'checkbox-outline',
+      icon: 'checkbox',
       onPress: onSelectTasks,
     },
     {
@@ -44,13 +44,13 @@ export function BoardMenu({
     {
       title: 'Import tasks',
       subtitle: 'From a CSV or Excel file',
-      icon: 'cloud-upload-outline',
+      icon: 'cloud-upload',
       onPress: () => navigation.navigate('TaskImport'),
     },
     {
       title: 'Saved sites',
       subtitle: 'Clients, pins and access notes',
-      icon: 'business-outline',
+      icon: 'business',
       onPress: () => navigation.navigate('Sites'),
     },
     {

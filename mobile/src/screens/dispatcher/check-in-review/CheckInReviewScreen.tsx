@@ -44,7 +44,7 @@ function NoCheckIns(): ReactNode {
       title="Nothing to review"
       message="Check-ins made far from the site or with a weak GPS signal wait here for you."
     >
-      <Button variant="secondary" label="Done" onPress={() => navigation.goBack()} />
+      <Button label="Done" onPress={() => navigation.goBack()} />
     </EmptyState>
   );
 }

@@ -65,7 +65,7 @@ export function ReportsScreen({ navigation }: DispatcherTabProps<'Reports'>): Re
       {showsDefinitions && (
         <Sheet
           title="How we count"
-          subtitle="Tap any figure to see its tasks."
+          subtitle="Tap any figure to see its tasks"
           onClose={() => setShowsDefinitions(false)}
         >
           <Definitions />

@@ -63,17 +63,17 @@ export function FileChooser({ onChooseFile }: { onChooseFile: () => void }): Rea
       </ExampleTable>
       <ListCard>
         <ListRow
-          leading={<IconTile name="options-outline" color="violet" />}
+          leading={<IconTile name="options" color="violet" />}
           title="Add what you have"
           subtitle="From, To, Priority, Client, Phone, Assignee, Comments, Reference, Latitude, Longitude"
         />
         <ListRow
-          leading={<IconTile name="eye-outline" color="info" />}
+          leading={<IconTile name="eye" color="info" />}
           title="Check before you import"
           subtitle="You see every row first, and can fix pins."
         />
         <ListRow
-          leading={<IconTile name="shield-checkmark-outline" color="success" />}
+          leading={<IconTile name="shield-checkmark" color="success" />}
           title="No duplicates"
           subtitle="Rows that were imported before are skipped."
         />

@@ -73,7 +73,7 @@ export function FileSettingsSheet({ taskImport, preview, onClose }: FileSettings
   return (
     <Sheet title="File settings" subtitle={taskImport.file?.fileName} onClose={onClose}>
       <ListRow
-        leading={<IconTile name="grid-outline" />}
+        leading={<IconTile name="grid" />}
         title="Match columns"
         subtitle={`${matchedCount} of ${preview.columns.length} are imported`}
         onPress={() => setIsColumnsSheetOpen(true)}

@@ -25,7 +25,7 @@ export function ReadFailureMessage({ taskImport, error }: MessageProps & { error
   return (
     <Message
       icon={fileError ? 'document-outline' : 'cloud-offline-outline'}
-      color="error"
+      color={fileError ? 'error' : 'warning'}
       title={fileError ? 'This file can’t be imported' : 'Couldn’t check the file'}
       message={fileError ?? describeError(error)}
     >

@@ -30,7 +30,7 @@ export function NewAssigneeSheet({
   return (
     <BulkActionSheet
       title={`Move ${getFirstName(previousAssignee.displayName)}’s tasks`}
-      subtitle="Both employees are told."
+      subtitle="Both employees are told"
       action={
         assignee && {
           type: 'transfer',

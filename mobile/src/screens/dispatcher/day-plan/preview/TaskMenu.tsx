@@ -32,7 +32,7 @@ function listShiftActions({ plan, task, onReorder }: TaskMenuProps): SheetAction
 function listAssignmentActions({ plan, task, onMove, onDrop }: TaskMenuProps): SheetAction[] {
   if (isTaskFixed(task)) return [];
   if (!findTaskRoute(plan, task.id))
-    return [{ title: 'Add to a route', icon: 'person-add-outline', onPress: onMove }];
+    return [{ title: 'Add to a route', icon: 'person-add', onPress: onMove }];
   const moveAction: SheetAction = {
     title: 'Move to another employee',
     icon: 'swap-horizontal',
@@ -41,7 +41,7 @@ function listAssignmentActions({ plan, task, onMove, onDrop }: TaskMenuProps): S
   const dropAction: SheetAction = {
     title: 'Drop from the plan',
     subtitle: 'It stays on the Board as it is',
-    icon: 'remove-circle-outline',
+    icon: 'remove-circle',
     isDestructive: true,
     onPress: onDrop,
   };
@@ -53,7 +53,7 @@ export function TaskMenu(props: TaskMenuProps): ReactNode {
   const navigation = useNavigation();
   const openAction: SheetAction = {
     title: 'View task',
-    icon: 'document-text-outline',
+    icon: 'document-text',
     onPress: () => navigation.navigate('TaskHistory', { taskId: task.id }),
   };
   return (
