@@ -1,10 +1,5 @@
-import {
-  applyLocations,
-  listAddressesToGeocode,
-  type ImportOptions,
-  type ImportPreview,
-  type ImportRow,
-} from '@waypost/domain/task-import';
+import { applyLocations, listAddressesToGeocode } from '@waypost/domain/import-rows';
+import type { ImportOptions, ImportPreview, ImportRow } from '@waypost/domain/task-import';
 import type { UserContext } from '../../context';
 import { geocodeAddresses } from '../geocoding/geocoding.service';
 import { listTeamMembers } from '../users/users.queries';

@@ -1,9 +1,5 @@
-import {
-  buildRowError,
-  IMPORT_FIELD_LABELS,
-  type ImportField,
-  type RowError,
-} from '@waypost/domain/task-import';
+import { buildRowError } from '@waypost/domain/import-rows';
+import { IMPORT_FIELD_LABELS, type ImportField, type RowError } from '@waypost/domain/task-import';
 import type { SheetRow, Table } from './table';
 import { buildExcerpt } from './text';
 

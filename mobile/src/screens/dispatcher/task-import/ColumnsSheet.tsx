@@ -1,7 +1,7 @@
+import { listMissingImportFields } from '@waypost/domain/import-rows';
 import {
   IMPORT_FIELD_LABELS,
   importFieldSchema,
-  listMissingImportFields,
   type ImportColumn,
   type ImportField,
 } from '@waypost/domain/task-import';

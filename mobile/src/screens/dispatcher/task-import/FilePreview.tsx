@@ -1,4 +1,5 @@
-import { listMissingImportFields, type ImportPreview } from '@waypost/domain/task-import';
+import { listMissingImportFields } from '@waypost/domain/import-rows';
+import type { ImportPreview } from '@waypost/domain/task-import';
 import { useState, type ReactNode } from 'react';
 import { ColumnsSheet } from './ColumnsSheet';
 import { DateOrderQuestion } from './DateOrderQuestion';

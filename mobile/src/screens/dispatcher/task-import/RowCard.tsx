@@ -1,4 +1,5 @@
-import { getRowState, type ImportRow, type RowState } from '@waypost/domain/task-import';
+import { getRowState, type RowState } from '@waypost/domain/import-rows';
+import type { ImportRow } from '@waypost/domain/task-import';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { PriorityLabel } from '../../../components/tasks/TaskChips';

@@ -1,14 +1,13 @@
 import { splitIntoChunks } from '@waypost/domain/collections';
 import { ApiError } from '@waypost/domain/errors';
+import { splitIntoBatches, type LocationsByAddress } from '@waypost/domain/import-rows';
 import { MAX_IMPORT_SIZE_BYTES } from '@waypost/domain/limits';
-import {
-  splitIntoBatches,
-  type ImportBatchResponse,
-  type ImportLocationsResponse,
-  type ImportOptions,
-  type ImportPreview,
-  type ImportRow,
-  type LocationsByAddress,
+import type {
+  ImportBatchResponse,
+  ImportLocationsResponse,
+  ImportOptions,
+  ImportPreview,
+  ImportRow,
 } from '@waypost/domain/task-import';
 import { MINUTE_MS } from '@waypost/domain/time';
 import type { PickedFile } from '../../../services/media-picker';

@@ -1,10 +1,6 @@
 import type { Point } from '@waypost/domain/geo';
-import type {
-  ImportBatchResponse,
-  ImportOptions,
-  ImportPreview,
-  LocationsByAddress,
-} from '@waypost/domain/task-import';
+import type { LocationsByAddress } from '@waypost/domain/import-rows';
+import type { ImportBatchResponse, ImportOptions, ImportPreview } from '@waypost/domain/task-import';
 import type { PickedFile } from '../../../services/media-picker';
 
 export type ImportProgress =

@@ -4,10 +4,8 @@ import {
   getRowState,
   listAddressesToGeocode,
   listMissingImportFields,
-  type ImportOptions,
-  type ImportPreview,
-  type ImportRow,
-} from '@waypost/domain/task-import';
+} from '@waypost/domain/import-rows';
+import type { ImportOptions, ImportPreview, ImportRow } from '@waypost/domain/task-import';
 import { useEffect, useMemo, useReducer, useRef } from 'react';
 import { useOverlay } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/use-async-action';

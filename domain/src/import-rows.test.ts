@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { listMissingImportFields, splitIntoBatches } from './import-rows';
 import { MAX_JSON_BODY_BYTES, MAX_TEXT_LENGTH } from './limits';
-import { listMissingImportFields, MAX_IMPORT_BATCH_SIZE, splitIntoBatches } from './task-import';
+import { MAX_IMPORT_BATCH_SIZE } from './task-import';
 
 describe('splitIntoBatches', () => {
   test('starts a new batch at the row limit', () => {
