@@ -17,7 +17,7 @@ function buildWindow(date) {
   };
 }
 
-async function listMapTaskIds(user, query = '') {
+async function fetchMapTaskIds(user, query = '') {
   const { tasks } = await requireSuccess(user.api.get(`/map-tasks?date=${TODAY}${query}`));
   return tasks.map((task) => task.id);
 }
@@ -30,7 +30,7 @@ test.for([
   ['in_progress', 'tomorrow'],
 ])('lists a task in status %s from %s', async ([status, day], { team }) => {
   const task = await createTestTask(team, { status, ...buildWindow(DATES[day]) });
-  expect(await listMapTaskIds(team.dispatcher)).toEqual([task.id]);
+  expect(await fetchMapTaskIds(team.dispatcher)).toEqual([task.id]);
 });
 
 test.for([
@@ -39,18 +39,18 @@ test.for([
   ['assigned', 'tomorrow'],
 ])('omits a task in status %s from %s', async ([status, day], { team }) => {
   await createTestTask(team, { status, ...buildWindow(DATES[day]) });
-  expect(await listMapTaskIds(team.dispatcher)).toEqual([]);
+  expect(await fetchMapTaskIds(team.dispatcher)).toEqual([]);
 });
 
 test('returns only the tasks in taskIds', async ({ team }) => {
   const task = await createTestTask(team, buildWindow(TODAY));
   await createTestTask(team, buildWindow(TODAY));
-  expect(await listMapTaskIds(team.dispatcher, `&taskIds=${task.id}`)).toEqual([task.id]);
+  expect(await fetchMapTaskIds(team.dispatcher, `&taskIds=${task.id}`)).toEqual([task.id]);
 });
 
 test("omits another company's task in taskIds", async ({ server, team }) => {
   const task = await createTestTask(await createTestCompany(server), buildWindow(TODAY));
-  expect(await listMapTaskIds(team.dispatcher, `&taskIds=${task.id}`)).toEqual([]);
+  expect(await fetchMapTaskIds(team.dispatcher, `&taskIds=${task.id}`)).toEqual([]);
 });
 
 test('returns 403 to an employee', async ({ team }) => {

@@ -7,7 +7,7 @@ import { createTestCompany } from '../support/test-company';
 import {
   buildWeeklyRecurrence,
   createTestSeries,
-  listVisitDates,
+  fetchVisitDates,
   fetchVisits,
   SERIES_TIMEZONE,
 } from '../support/test-series';
@@ -36,13 +36,13 @@ function postSeriesEnd({ dispatcher }, series, fields = {}) {
   return dispatcher.api.post(`/series/${series.id}/end`, { clientId: randomUUID(), ...fields });
 }
 
-async function listVisitValues(team, series, fieldName) {
+async function fetchVisitValues(team, series, fieldName) {
   return (await fetchVisits(team, series)).map((visit) => visit[fieldName]);
 }
 
 test('edits a visit and those that follow, but not earlier ones', async ({ team, series, visits }) => {
   await patchSeries(team, series, { fromTask: visits[1], title: 'Defrost' });
-  expect(await listVisitValues(team, series, 'title')).toEqual(['Check cooler', 'Defrost', 'Defrost']);
+  expect(await fetchVisitValues(team, series, 'title')).toEqual(['Check cooler', 'Defrost', 'Defrost']);
 });
 
 test('keeps what was edited on one visit alone', async ({ team, series, visits }) => {
@@ -60,7 +60,7 @@ test('moves the visits to a new local time on both sides of a daylight-saving ch
   visits,
 }) => {
   await patchSeries(team, series, { fromTask: visits[1], startTime: '14:00', endTime: '15:00' });
-  const starts = await listVisitValues(team, series, 'windowStart');
+  const starts = await fetchVisitValues(team, series, 'windowStart');
   expect(starts.map((start) => getLocalTimeOfDay(start, SERIES_TIMEZONE))).toEqual([
     '09:00',
     '14:00',
@@ -70,18 +70,18 @@ test('moves the visits to a new local time on both sides of a daylight-saving ch
 
 test('moves the following visits to a new weekday', async ({ team, series, visits }) => {
   await patchSeries(team, series, { fromTask: visits[1], recurrence: buildWeeklyRecurrence([3]) });
-  expect(await listVisitDates(team, series)).toEqual(['03-01', '03-10']);
+  expect(await fetchVisitDates(team, series)).toEqual(['03-01', '03-10']);
 });
 
 test('keeps a cancelled visit cancelled when a weekday is added', async ({ team, series, visits }) => {
   await postStatus(team.dispatcher, visits[1], 'cancelled');
   await patchSeries(team, series, { recurrence: buildWeeklyRecurrence([1, 3]) });
-  expect(await listVisitDates(team, series)).toEqual(['03-01', '03-03', '03-10', '03-15']);
+  expect(await fetchVisitDates(team, series)).toEqual(['03-01', '03-03', '03-10', '03-15']);
 });
 
 test('cancels the visits after an earlier end date', async ({ team, series }) => {
   await patchSeries(team, series, { endDate: '2027-03-08' });
-  expect(await listVisitDates(team, series)).toEqual(['03-01', '03-08']);
+  expect(await fetchVisitDates(team, series)).toEqual(['03-01', '03-08']);
 });
 
 test('creates the visits again when the end date is removed', async ({ team, series }) => {
@@ -89,7 +89,7 @@ test('creates the visits again when the end date is removed', async ({ team, ser
     patchSeries(team, series, { endDate: '2027-03-01' }),
   );
   await patchSeries(team, shortenedSeries, { endDate: null });
-  expect(await listVisitDates(team, series)).toEqual(['03-01', '03-08', '03-15']);
+  expect(await fetchVisitDates(team, series)).toEqual(['03-01', '03-08', '03-15']);
 });
 
 test('replaces an accepted visit when the assignee changes', async ({ team, series, visits }) => {
@@ -107,7 +107,7 @@ test('replaces an assigned visit with a draft when the assignee is removed', asy
   visits,
 }) => {
   await patchSeries(team, series, { fromTask: visits[2], assigneeId: null });
-  expect(await listVisitValues(team, series, 'status')).toEqual([
+  expect(await fetchVisitValues(team, series, 'status')).toEqual([
     'assigned',
     'assigned',
     'cancelled',
@@ -149,7 +149,7 @@ test("returns 404 for another company's series", async ({ server, series }) => {
 
 test('cancels a visit and those that follow', async ({ team, series, visits }) => {
   await postSeriesEnd(team, series, { fromTask: visits[1] });
-  expect(await listVisitValues(team, series, 'status')).toEqual(['assigned', 'cancelled', 'cancelled']);
+  expect(await fetchVisitValues(team, series, 'status')).toEqual(['assigned', 'cancelled', 'cancelled']);
 });
 
 test('treats a replacement task as the visit that it replaces', async ({ team, series, visits }) => {
@@ -157,14 +157,14 @@ test('treats a replacement task as the visit that it replaces', async ({ team, s
     postReplacement(team.dispatcher, visits[1], { assigneeId: team.otherEmployee.id }),
   );
   await postSeriesEnd(team, series, { fromTask: task });
-  expect(await listVisitDates(team, series)).toEqual(['03-01']);
+  expect(await fetchVisitDates(team, series)).toEqual(['03-01']);
 });
 
 test('leaves a started visit alone when the series ends', async ({ team, series, visits }) => {
   const { task } = await requireSuccess(postStatus(team.employee, visits[0], 'accepted'));
   await postCheckIn(team.employee, task);
   await postSeriesEnd(team, series);
-  expect(await listVisitValues(team, series, 'status')).toEqual(['in_progress', 'cancelled', 'cancelled']);
+  expect(await fetchVisitValues(team, series, 'status')).toEqual(['in_progress', 'cancelled', 'cancelled']);
 });
 
 test('omits an ended series from the list', async ({ team, series }) => {

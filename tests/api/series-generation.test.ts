@@ -11,7 +11,7 @@ import { createTestTemplate } from '../support/test-forms';
 import {
   buildWeeklyRecurrence,
   createTestSeries,
-  listVisitDates,
+  fetchVisitDates,
   fetchVisits,
   postSeries,
   SERIES_TIMEZONE,
@@ -41,7 +41,7 @@ async function generateFourthVisit(server, team, series) {
 }
 
 test('creates the visits of the next 14 days at once', async ({ team }) => {
-  expect(await listVisitDates(team, await createTestSeries(team, MONDAYS))).toEqual([
+  expect(await fetchVisitDates(team, await createTestSeries(team, MONDAYS))).toEqual([
     '03-01',
     '03-08',
     '03-15',
@@ -64,7 +64,7 @@ test('keeps the local time when daylight saving starts', async ({ team }) => {
 
 test("skips today's visit when its window has passed", async ({ team }) => {
   const series = await createTestSeries(team, { ...MONDAYS, startTime: '06:00', endTime: '07:00' });
-  expect(await listVisitDates(team, series)).toEqual(['03-08', '03-15']);
+  expect(await fetchVisitDates(team, series)).toEqual(['03-08', '03-15']);
 });
 
 test('creates a visit on the 30th for a series on the 31st', async ({ server, team }) => {
@@ -74,7 +74,7 @@ test('creates a visit on the 30th for a series on the 31st', async ({ server, te
   });
   await runJobOn(server, '2027-03-20');
   await runJobOn(server, '2027-04-20');
-  expect(await listVisitDates(team, series)).toEqual(['03-31', '04-30']);
+  expect(await fetchVisitDates(team, series)).toEqual(['03-31', '04-30']);
 });
 
 test('creates each visit once when two processes run the job at the same time', async ({ server, team }) => {
@@ -92,7 +92,7 @@ test('creates each visit once when two processes run the job at the same time', 
   lockClient.release();
 
   expect(await logs).toEqual(['', '']);
-  expect(await listVisitDates(team, series)).toEqual(['03-01', '03-08', '03-15', '03-22']);
+  expect(await fetchVisitDates(team, series)).toEqual(['03-01', '03-08', '03-15', '03-22']);
 });
 
 test('creates no visit during the night', async ({ server, team }) => {
@@ -110,7 +110,7 @@ test('does not bring back a visit that was cancelled on its own', async ({ serve
   const series = await createTestSeries(team, MONDAYS);
   await postStatus(team.dispatcher, (await fetchVisits(team, series))[2], 'cancelled');
   await runJobOn(server, '2027-03-08');
-  expect(await listVisitDates(team, series)).toEqual(['03-01', '03-08', '03-22']);
+  expect(await fetchVisitDates(team, series)).toEqual(['03-01', '03-08', '03-22']);
 });
 
 test('creates drafts once the assignee is deactivated', async ({ server, team }) => {
@@ -144,7 +144,7 @@ test('skips the dates on which the subscription was inactive', async ({ server, 
   await runJobOn(server, '2027-03-15');
   await updateSubscription(server.pool, team.company.id, true);
   await runJobOn(server, '2027-03-30');
-  expect(await listVisitDates(team, series)).toEqual(['03-01', '03-08', '03-15', '04-05', '04-12']);
+  expect(await fetchVisitDates(team, series)).toEqual(['03-01', '03-08', '03-15', '04-05', '04-12']);
 });
 
 test('creates one series for a repeated clientId', async ({ team }) => {

@@ -11,7 +11,7 @@ function fetchSites(user, query = {}) {
   return requireSuccess(user.api.get(`/sites?${new URLSearchParams(query)}`));
 }
 
-async function listSiteNames(user, query = {}) {
+async function fetchSiteNames(user, query = {}) {
   return (await fetchSites(user, query)).sites.map((site) => site.clientName);
 }
 
@@ -21,18 +21,18 @@ function patchSite(user, site, fields) {
 
 test('lists sites by client name', async ({ team }) => {
   for (const clientName of ['Zenith', 'apex', 'Élan']) await createTestSite(team.dispatcher, { clientName });
-  expect(await listSiteNames(team.admin)).toEqual(['apex', 'Élan', 'Zenith']);
+  expect(await fetchSiteNames(team.admin)).toEqual(['apex', 'Élan', 'Zenith']);
 });
 
 test.for(['cafe muller', 'harbor CAFÉ', '555-0142'])('finds a site by "%s"', async (search, { team }) => {
   await createTestSite(team.dispatcher);
   await createTestSite(team.dispatcher, { clientName: 'Zenith', clientPhone: null });
-  expect(await listSiteNames(team.dispatcher, { search })).toEqual(['Café Müller']);
+  expect(await fetchSiteNames(team.dispatcher, { search })).toEqual(['Café Müller']);
 });
 
 test('reads % in a search as text', async ({ team }) => {
   await createTestSite(team.dispatcher);
-  expect(await listSiteNames(team.dispatcher, { search: '%' })).toEqual([]);
+  expect(await fetchSiteNames(team.dispatcher, { search: '%' })).toEqual([]);
 });
 
 test('counts the matches beyond the limit', async ({ team }) => {
@@ -45,7 +45,7 @@ test('saves one site for a repeated clientId', async ({ team }) => {
   const clientId = randomUUID();
   await createTestSite(team.dispatcher, { clientId });
   await createTestSite(team.dispatcher, { clientId });
-  expect(await listSiteNames(team.dispatcher)).toHaveLength(1);
+  expect(await fetchSiteNames(team.dispatcher)).toHaveLength(1);
 });
 
 test('refuses a blank clientName', async ({ team }) => {
@@ -77,7 +77,7 @@ test('gives the geocoder the corrected pin of a site', async ({ team }) => {
 test('omits an archived site from the list', async ({ team }) => {
   const site = await createTestSite(team.dispatcher);
   await team.dispatcher.api.delete(`/sites/${site.id}`);
-  expect(await listSiteNames(team.dispatcher)).toEqual([]);
+  expect(await fetchSiteNames(team.dispatcher)).toEqual([]);
 });
 
 test('counts only the completed visits of a site', async ({ team }) => {

@@ -36,7 +36,7 @@ async function openSecondVisitAction(openApp, team, actionName) {
   return page;
 }
 
-async function listTaskValues(team, fieldName) {
+async function fetchTaskValues(team, fieldName) {
   return (await listTasks(team)).map((task) => task[fieldName]);
 }
 
@@ -55,7 +55,7 @@ test('a task that repeats weekly becomes a task for each week of the next 14 day
   await getButton(page, /^Date: /).click();
   await confirmPickerValue(page, getDateAhead(2));
   await saveTask(page);
-  const starts = await listTaskValues(team, 'windowStart');
+  const starts = await fetchTaskValues(team, 'windowStart');
   expect(starts.map((start) => getLocalDate(start, SERIES_TIMEZONE))).toEqual([
     getDateAhead(2),
     getDateAhead(9),
@@ -71,7 +71,7 @@ for (const [scope, expectedTitles] of [
     await getInput(page, 'Title').fill('Defrost');
     await getButton(page, 'Save').click();
     await saveTask(page, new RegExp(`^${scope}`));
-    expect(await listTaskValues(team, 'title')).toEqual(expectedTitles);
+    expect(await fetchTaskValues(team, 'title')).toEqual(expectedTitles);
   });
 }
 
@@ -82,7 +82,7 @@ test('changes the schedule from one visit on', async ({ team, openApp }) => {
   await getButton(page, 'Done').click();
   await getButton(page, 'Save').click();
   await saveTask(page, /^This and all following visits/);
-  expect(await listTaskValues(team, 'status')).toEqual(['assigned', 'assigned', 'cancelled']);
+  expect(await fetchTaskValues(team, 'status')).toEqual(['assigned', 'assigned', 'cancelled']);
 });
 
 test('gives all visits to another employee', async ({ team, openApp }) => {
@@ -90,12 +90,12 @@ test('gives all visits to another employee', async ({ team, openApp }) => {
   await getButton(page, 'Edit all visits').click();
   await getRadio(page, 'Diego Ramos').click();
   await saveTask(page);
-  expect(await listTaskValues(team, 'assigneeId')).toEqual(Array(3).fill(team.otherEmployee.id));
+  expect(await fetchTaskValues(team, 'assigneeId')).toEqual(Array(3).fill(team.otherEmployee.id));
 });
 
 test('cancels a visit and those that follow from Task History', async ({ team, openApp }) => {
   const page = await openSecondVisitAction(openApp, team, 'Cancel this and following visits');
   await getButton(page, 'Cancel visits').click();
   await getText(page, 'Visits cancelled').waitFor();
-  expect(await listTaskValues(team, 'status')).toEqual(['assigned', 'cancelled', 'cancelled']);
+  expect(await fetchTaskValues(team, 'status')).toEqual(['assigned', 'cancelled', 'cancelled']);
 });

@@ -35,7 +35,7 @@ export async function fetchVisits({ admin }, series) {
 }
 
 /** The MM-DD dates of the visits that are not cancelled. */
-export async function listVisitDates(team, series) {
+export async function fetchVisitDates(team, series) {
   const visits = (await fetchVisits(team, series)).filter(({ status }) => status !== 'cancelled');
   return visits.map((visit) => getLocalDate(visit.windowStart, SERIES_TIMEZONE).slice(5));
 }
