@@ -15,7 +15,7 @@ describe('calculateDistanceM', () => {
     expect(distanceM / 1000).toBeCloseTo(343.6, 1);
   });
 
-  test('takes the short way across the antimeridian', () => {
+  test('measures the shorter arc across the antimeridian', () => {
     expect(calculateDistanceM({ lat: 0, lng: 179.9995 }, { lat: 0, lng: -179.9995 })).toBeCloseTo(111.19, 1);
   });
 

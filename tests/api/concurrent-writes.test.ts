@@ -8,7 +8,7 @@ const WRITE_CASES = ROUTE_CASES.filter(
   ({ route }) => route.method !== 'get' && !/^\/auth\/|\/preview$/.test(route.path),
 );
 
-test('every kind of write on the same records at once neither deadlocks nor starves the pool', async ({
+test('concurrent writes of every kind on the same records neither deadlock nor exhaust the pool', async ({
   server,
 }) => {
   const orders = fc.sample(fc.shuffledSubarray(WRITE_CASES, { minLength: WRITE_CASES.length }), {

@@ -153,7 +153,7 @@ describe('failing gateway', () => {
   });
 });
 
-test('says that push is off without PUSH_GATEWAY_URL', ({ server }) => {
+test('logs that push is disabled without PUSH_GATEWAY_URL', ({ server }) => {
   createPushSender({ IOS_BUNDLE_ID }, server.pool, server.logger);
   expect(server.logLines.at(-1)).toContain('Push notifications are off because PUSH_GATEWAY_URL is not set');
 });

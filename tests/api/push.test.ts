@@ -58,7 +58,7 @@ describe('pushes to employees', () => {
     expect(await capturePushes(server, () => postStatus(team.dispatcher, task, 'cancelled'))).toEqual([]);
   });
 
-  test('tells both employees about a reassignment', async ({ server, team }) => {
+  test('notifies both employees of a reassignment', async ({ server, team }) => {
     const task = await createTestTask(team);
     const reassignTask = () => patchTask(team.dispatcher, task, { assigneeId: team.otherEmployee.id });
     expect(await capturePushTitles({ server, team }, reassignTask)).toEqual([
@@ -67,7 +67,7 @@ describe('pushes to employees', () => {
     ]);
   });
 
-  test('tells both employees about a replacement', async ({ server, team }) => {
+  test('notifies both employees of a replacement', async ({ server, team }) => {
     const task = await createTestTask(team, { status: 'accepted' });
     const replaceTask = () => postReplacement(team.dispatcher, task, { assigneeId: team.otherEmployee.id });
     expect(await capturePushTitles({ server, team }, replaceTask)).toEqual([

@@ -45,7 +45,7 @@ test('edits a visit and those that follow, but not earlier ones', async ({ team,
   expect(await fetchVisitValues(team, series, 'title')).toEqual(['Check cooler', 'Defrost', 'Defrost']);
 });
 
-test('keeps what was edited on one visit alone', async ({ team, series, visits }) => {
+test('keeps the fields that were edited on a single visit', async ({ team, series, visits }) => {
   await patchTask(team.dispatcher, visits[2], { comments: 'Bring a ladder' });
   await patchSeries(team, series, { title: 'Defrost' });
   expect((await fetchVisits(team, series))[2]).toMatchObject({
@@ -160,7 +160,7 @@ test('treats a replacement task as the visit that it replaces', async ({ team, s
   expect(await fetchVisitDates(team, series)).toEqual(['03-01']);
 });
 
-test('leaves a started visit alone when the series ends', async ({ team, series, visits }) => {
+test('does not change a started visit when the series ends', async ({ team, series, visits }) => {
   const { task } = await requireSuccess(postStatus(team.employee, visits[0], 'accepted'));
   await postCheckIn(team.employee, task);
   await postSeriesEnd(team, series);

@@ -106,7 +106,7 @@ test('creates no visit after the end date', async ({ server, team }) => {
   expect(await generateFourthVisit(server, team, series)).toBeUndefined();
 });
 
-test('does not bring back a visit that was cancelled on its own', async ({ server, team }) => {
+test('does not recreate an individually cancelled visit', async ({ server, team }) => {
   const series = await createTestSeries(team, MONDAYS);
   await postStatus(team.dispatcher, (await fetchVisits(team, series))[2], 'cancelled');
   await runJobOn(server, '2027-03-08');

@@ -39,7 +39,7 @@ describe('authentication', () => {
     expect(await socket.closed).toEqual({ code: 4401, reason: 'session_invalid' });
   });
 
-  test('handles a message sent directly behind the auth frame', async ({ server, team }) => {
+  test('handles a message sent immediately after the auth frame', async ({ server, team }) => {
     const socket = await openTestSocket(server.url);
     socket.sendFrame({ type: 'auth', token: team.employee.token });
     expect((await socket.sendMessage({ text: 'Hello' })).type).toBe('ack');
@@ -158,7 +158,7 @@ describe('task_changed', () => {
     },
   );
 
-  test("does not tell an employee about a colleague's task", async ({ server, team }) => {
+  test("is not sent to an employee for a colleague's task", async ({ server, team }) => {
     const socket = await connectTestSocket(server.url, team.otherEmployee.token);
     await createTestTask(team);
     const ownTask = await createTestTask(team, { assigneeId: team.otherEmployee.id });

@@ -46,7 +46,7 @@ test('creates each task once when two dispatchers commit at the same time', asyn
   expect(await countCompanyTasks(server, team.company)).toBe(100);
 });
 
-test('tells which rows exist after an import that stopped half-way', async ({ team }) => {
+test('reports the existing rows after an interrupted import', async ({ team }) => {
   const content = buildImportCsv(buildNumberedRows(3));
   await postImportBatch(
     team.dispatcher,

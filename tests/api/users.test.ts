@@ -101,7 +101,7 @@ describe('last admin', () => {
     },
   );
 
-  test('can step down after promoting another admin', async ({ team }) => {
+  test('can demote themselves after promoting another admin', async ({ team }) => {
     await patchUser(team.admin, team.dispatcher, { isAdmin: true });
     expect((await patchUser(team.admin, team.admin, { isAdmin: false })).status).toBe(200);
   });

@@ -60,7 +60,7 @@ describe('visit', () => {
     expect(await fetchProofText(team, task)).toMatch(/Not completed.*No access The gate was locked/);
   });
 
-  test('leaves out internal comments', async ({ team }) => {
+  test('omits internal comments', async ({ team }) => {
     const task = await createTestTask(team, { status: 'completed', comments: 'Confidential instruction' });
     await postComment(team.employee, task, { text: 'Confidential remark' });
     expect(await fetchProofText(team, task)).not.toContain('Confidential');

@@ -21,7 +21,7 @@ function createRefusedSocket(url) {
 }
 
 describe('socket', () => {
-  test('brings a new task', async ({ server, team }) => {
+  test('delivers a new task', async ({ server, team }) => {
     const phone = await startConnectedSession(server, team.employee);
     const task = await createTestTask(team);
     await expect.poll(() => phone.findTask(task)?.status).toBe('assigned');

@@ -105,7 +105,7 @@ describe('when the actions are still allowed', () => {
   });
 });
 
-describe("when the dispatcher's decision stands", () => {
+describe('when the actions are no longer allowed', () => {
   const cancelTask = (team, task) => postStatus(team.dispatcher, task, 'cancelled');
   const reassignTask = (team, task) =>
     patchTask(team.dispatcher, task, { assigneeId: team.otherEmployee.id });

@@ -36,7 +36,7 @@ test('tells a client that sends another request to close the connection', async 
   expect(await receivedText).toContain('Connection: close');
 });
 
-test('cuts off a request that outlasts the timeout', async () => {
+test('aborts a request that exceeds the timeout', async () => {
   const { httpServer, receivedText } = await startUnansweredRequest();
   await drainConnections(httpServer, 0);
   expect(await receivedText).toBe('');

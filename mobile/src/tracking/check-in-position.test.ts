@@ -41,7 +41,7 @@ test('returns the last known position when the request is rejected', async () =>
   expect(position).toMatchObject({ isFresh: false, accuracyM: null });
 });
 
-test('treats an old cached answer as a last known position', async () => {
+test('treats a stale cached sample as a last known position', async () => {
   expect(await findPosition(Promise.resolve(buildSample(600)))).toMatchObject({
     isFresh: false,
     accuracyM: null,

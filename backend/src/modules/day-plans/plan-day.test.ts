@@ -169,7 +169,7 @@ test('makes no open task late by adding tasks', () => {
   fc.assert(property, { numRuns: 50 });
 });
 
-test('leaves out the lowest priorities among interchangeable tasks', () => {
+test('omits the lowest priorities among interchangeable tasks', () => {
   const interchangeableFields = {
     status: 'draft',
     declinedByUserIds: [],

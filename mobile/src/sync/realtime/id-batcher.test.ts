@@ -13,7 +13,7 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-test('passes the first ids on at once', () => {
+test('flushes the first ids immediately', () => {
   expect(batches).toEqual([['first']]);
 });
 
@@ -24,7 +24,7 @@ test('combines the ids of one interval, each once', () => {
   expect(batches).toEqual([['first'], ['second', 'third']]);
 });
 
-test('passes ids on at once after an idle interval', () => {
+test('flushes ids immediately after an idle interval', () => {
   jest.advanceTimersByTime(INTERVAL_MS);
   batcher.addIds(['second']);
   expect(batches).toEqual([['first'], ['second']]);

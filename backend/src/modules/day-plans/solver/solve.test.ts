@@ -127,13 +127,13 @@ test('returns each job exactly once', () => {
   });
 });
 
-test('returns routes that break no constraint', () => {
+test('returns routes that violate no constraint', () => {
   assertForAllProblems((problem) => {
     expect(calculateCost(problem, solveWithIterations(problem).routes)).toBeLessThan(Infinity);
   });
 });
 
-test('leaves out no job that fits into a returned route', () => {
+test('omits no job that fits into a returned route', () => {
   assertForAllProblems((problem) => {
     const { routes, unassignedJobIndexes } = solveWithIterations(problem);
     expect(

@@ -57,10 +57,10 @@ function findDelimiter(text: string): string {
 
 export function readCsv(
   content: Buffer,
-  chosenEncoding?: ImportEncoding,
+  selectedEncoding?: ImportEncoding,
 ): { rows: SheetRow[]; legacyEncoding: string | null } {
   const encoding =
-    chosenEncoding ?? chardet.detect(buildDetectionSample(content), DETECTION_OPTIONS).encoding;
+    selectedEncoding ?? chardet.detect(buildDetectionSample(content), DETECTION_OPTIONS).encoding;
   if (encoding === null) throw createUnreadableFileError();
   const text = iconv.decode(content, encoding);
 

@@ -78,7 +78,7 @@ interface DateOrderEvidence {
 
 /** A date such as 25/03/2027 proves the order of the whole file, unless another date contradicts it. */
 export function inferDateOrder(cells: string[]): DateOrderEvidence {
-  const provenOrders = new Set<DateOrder>();
+  const impliedOrders = new Set<DateOrder>();
   let ambiguousDate: AmbiguousDate | null = null;
   for (const text of new Set(cells.map(getDateText))) {
     const dayFirstDate = parseDate(text, 'day_first');
@@ -86,10 +86,10 @@ export function inferDateOrder(cells: string[]): DateOrderEvidence {
     if (dayFirstDate === monthFirstDate) continue;
     if (dayFirstDate && monthFirstDate)
       ambiguousDate ??= { text, dates: { day_first: dayFirstDate, month_first: monthFirstDate } };
-    else provenOrders.add(dayFirstDate ? 'day_first' : 'month_first');
+    else impliedOrders.add(dayFirstDate ? 'day_first' : 'month_first');
   }
-  const [dateOrder] = provenOrders;
-  return dateOrder && provenOrders.size === 1
+  const [dateOrder] = impliedOrders;
+  return dateOrder && impliedOrders.size === 1
     ? { dateOrder, ambiguousDate: null }
     : { dateOrder: null, ambiguousDate };
 }

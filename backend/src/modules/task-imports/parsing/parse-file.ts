@@ -61,7 +61,7 @@ function parseRow(
   usersByKey: UsersByKey,
 ): Omit<ImportRow, 'importKey'> {
   const reader = new RowReader(table, row);
-  reader.rejectSurplusCells();
+  reader.rejectExtraCells();
   reader.rejectSpreadsheetErrors();
   if (!reader.getText('title')) reader.rejectValue('title', 'has no title. Every task needs one.');
   const window = readWindow(reader, settings) ?? { windowStart: null, windowEnd: null };

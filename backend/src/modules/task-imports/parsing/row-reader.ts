@@ -36,7 +36,7 @@ export class RowReader {
   }
 
   /** A delimiter inside an unquoted value moves every later value into the wrong column. */
-  rejectSurplusCells(): void {
+  rejectExtraCells(): void {
     const { cells } = this.row;
     if (cells.length <= this.table.expectedCellCount) return;
     const reason = 'is beyond the last named column. Check that the row’s values are under the right names.';

@@ -126,8 +126,8 @@ export function indexAssignableUsers(users: User[]): UsersByKey {
 export function readAssignee(reader: RowReader, usersByKey: UsersByKey): User | null {
   const text = readText(reader, 'assignee', MAX_EMAIL_LENGTH);
   if (!text || text.toLowerCase() === 'unassigned') return null;
-  const [user, namesake] = usersByKey.get(buildUserKey(text)) ?? [];
-  if (namesake)
+  const [user, secondMatch] = usersByKey.get(buildUserKey(text)) ?? [];
+  if (secondMatch)
     return reader.rejectValue('assignee', 'matches several employees. Write the e-mail address instead.');
   return user ?? reader.rejectValue('assignee', 'is not the name or e-mail address of an active employee.');
 }

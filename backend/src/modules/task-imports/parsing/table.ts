@@ -55,7 +55,7 @@ export function findHeader<Sheet extends { rows: SheetRow[] }>(
 }
 
 /** Drops title rows and the header, also where the header repeats on each page of an export. */
-export function buildTable(sheetRows: SheetRow[], chosenFields: ImportOptions['columns']): Table {
+export function buildTable(sheetRows: SheetRow[], selectedFields: ImportOptions['columns']): Table {
   const { header } = findHeader([{ rows: sheetRows }]);
   const isHeaderMissing = scoreHeader(header) < MIN_HEADER_MATCH_COUNT && header.cells.some(isDateCell);
   const names = isHeaderMissing ? [] : header.cells;
@@ -64,12 +64,12 @@ export function buildTable(sheetRows: SheetRow[], chosenFields: ImportOptions['c
   if (rows.length === 0) throw createFileError('The file has no tasks below its column names.');
   if (rows.length > MAX_IMPORT_ROW_COUNT) throw createRowLimitError();
 
-  const fields = chosenFields ?? matchHeaders(names);
+  const fields = selectedFields ?? matchHeaders(names);
   const columnCount = Math.max(names.length, ...rows.map(({ cells }) => cells.length));
   const columns = Array.from({ length: columnCount }, (_, index) => ({
     name: buildExcerpt(names[index] ?? '') || `Column ${index + 1}`,
     example: buildExcerpt(rows.find(({ cells }) => cells[index])?.cells[index] ?? ''),
     field: fields[index] ?? null,
   }));
-  return { columns, rows, expectedCellCount: chosenFields || isHeaderMissing ? columnCount : names.length };
+  return { columns, rows, expectedCellCount: selectedFields || isHeaderMissing ? columnCount : names.length };
 }

@@ -52,8 +52,8 @@ export function parseTime(text: string): string | null {
 
 /** Splits "9:00–11:00" or "9am to 1pm". Returns null for a text that is not two times. */
 export function splitTimeRange(text: string): { fromText: string; toText: string } | null {
-  const [fromText, toText, surplusText] = text.split(/ ?\p{Dash} ?| to /u);
-  if (!fromText || !toText || surplusText !== undefined) return null;
+  const [fromText, toText, extraText] = text.split(/ ?\p{Dash} ?| to /u);
+  if (!fromText || !toText || extraText !== undefined) return null;
   return parseTime(fromText) && parseTime(toText) ? { fromText, toText } : null;
 }
 
