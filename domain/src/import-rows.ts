@@ -9,7 +9,7 @@ import {
   type RowError,
 } from './task-import';
 
-/** Null stands for an address that the geocoder does not know. */
+/** The value is null for an address without a geocoder match. */
 export type LocationsByAddress = ReadonlyMap<string, GeocodeResult | null>;
 
 export type RowState = 'ready' | 'pin_required' | 'invalid' | 'imported';

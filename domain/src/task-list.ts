@@ -15,7 +15,7 @@ export const ATTENTION_REASONS = [
 ] as const;
 export type AttentionReason = (typeof ATTENTION_REASONS)[number];
 
-/** Selects the tasks behind a figure of the reports. */
+/** Selects the tasks that a report figure counts. */
 const taskOutcomeSchema = z.enum([
   'on_time',
   'arrived_late',

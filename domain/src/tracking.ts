@@ -17,7 +17,7 @@ const locationFixSchema = z.object({
   at: z.iso.datetime({ offset: true, error: 'must be an ISO 8601 timestamp' }),
   lat: z.number(),
   lng: z.number(),
-  /** Null when the device does not know. */
+  /** Null when the device reports no value. */
   accuracyM: z.number().nullable(),
   /** Charge from 0 to 1. */
   battery: z.number().nullish(),

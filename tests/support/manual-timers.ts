@@ -1,4 +1,4 @@
-/** A StartTimer service whose timers run only when the test says so. */
+/** A StartTimer service whose timers run only when the test triggers them. */
 export class ManualTimers {
   private readonly timers = new Set<{ callback: () => void; delayMs: number }>();
 

@@ -15,7 +15,7 @@ export async function signInTestUser(server: TestServer, user) {
   return { ...user, token, api: createApiClient(server.url, token) };
 }
 
-/** Creates a signed-in employee, unless `fields` says otherwise. */
+/** Creates a signed-in employee, unless `fields` overrides that. */
 export async function createTestUser(server: TestServer, company, fields = {}) {
   const user = await insertUser(
     { database: server.pool, company },

@@ -14,7 +14,7 @@ export function getPlanTime(timeOfDay: string, date = PLAN_DATE) {
   return convertLocalTime(date, timeOfDay, TIMEZONE);
 }
 
-/** Creates a draft that is open all of PLAN_DATE's working day, unless `fields` says otherwise. */
+/** Creates a draft that is open all of PLAN_DATE's working day, unless `fields` overrides that. */
 export function createPlannableTask(team, fields = {}) {
   return createTestTask(team, {
     status: 'draft',

@@ -9,7 +9,7 @@ export function buildWeeklyRecurrence(weekdays: number[]) {
   return { frequency: 'weekly', weekdays, intervalWeeks: 1 };
 }
 
-/** Daily from tomorrow, 9:00 to 10:00, unless `fields` says otherwise. */
+/** Daily from tomorrow, 9:00 to 10:00, unless `fields` overrides that. */
 export function postSeries({ dispatcher, employee }, fields = {}) {
   return dispatcher.api.post('/series', {
     clientId: randomUUID(),

@@ -3,7 +3,7 @@ import type { Point } from '@waypost/domain/geo';
 export interface LocationSample extends Point {
   /** Capture time by the device's clock, as an ISO 8601 timestamp. */
   at: string;
-  /** Null when the device does not know. */
+  /** Null when the device reports no value. */
   accuracyM: number | null;
   isMocked: boolean;
 }

@@ -47,7 +47,7 @@ export interface DeviceServices {
   startTimer: StartTimer;
   createId: () => string;
   locale: DeviceLocale;
-  /** A hint for retries and badges. Requests are attempted whatever it says. */
+  /** A hint for retries and badges. Requests are attempted regardless of its value. */
   isOnline: ReadonlyObservable<boolean>;
   isForeground: ReadonlyObservable<boolean>;
   linking: LinkingService;

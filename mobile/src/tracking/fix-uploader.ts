@@ -25,7 +25,7 @@ export class FixUploader {
     return this.mutex.isLocked();
   }
 
-  /** Shift changes go first, because the server discards the fixes of a shift that it does not know. */
+  /** Shift changes go first, because the server discards the fixes of a shift that it has not stored. */
   uploadPending(api: ApiClient, shouldContinue: () => boolean = () => true): Promise<void> {
     return this.mutex.runExclusive(async () => {
       let wasSent = true;

@@ -4,7 +4,7 @@ import { TEST_SITE } from '../test-tasks';
 import { openTaskHistory } from './map-page';
 import { getButton, getInput, getSheet } from './preview-page';
 
-/** Makes the geocoder know "1420 P Street Northwest", at TEST_SITE. */
+/** Imports "1420 P Street Northwest" into the geocoder, at TEST_SITE. */
 export function importTestAddress(server) {
   const address = { number: '1420', street: 'P Street Northwest', city: 'Washington', postcode: '20005' };
   return importAddresses(server.pool, [{ origin: 'test', region: 'DC', ...address, ...TEST_SITE }]);

@@ -23,7 +23,7 @@ function isHouseNumber([number, suffix]: Token[]): boolean {
   return !suffix || (isNumberSuffix(suffix) && suffix.partIndex === number.partIndex);
 }
 
-/** The house number is absent, or stands directly before or after the street name. */
+/** The house number is absent, or is directly before or after the street name. */
 function listNumberOptions(tokens: Token[], { startIndex, endIndex }: NameMatch): Token[][] {
   const [before, after] = [tokens.slice(0, startIndex), tokens.slice(endIndex)];
   const options = [1, 2].flatMap((tokenCount) =>

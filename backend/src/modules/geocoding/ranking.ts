@@ -14,7 +14,7 @@ function buildRank(candidate: Candidate, area: CompanyArea): Rank {
   return {
     candidate,
     penalty: candidate.textPenalty + candidate.numberPenalty + (isOutside ? PENALTIES.outsideCompanyArea : 0),
-    // Within the company's area, the nearer town is meant and not the larger one.
+    // Within the company's area, the nearer locality ranks above the larger one.
     prominence: isOutside || !area.center ? candidate.prominence : 0,
     distanceM: area.center ? calculateDistanceM(area.center, candidate) : 0,
   };

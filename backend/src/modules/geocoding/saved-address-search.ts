@@ -18,7 +18,7 @@ function matchesQuery({ label }: SavedAddress, queryTokens: Token[]): boolean {
   return includesTokens(tokens, queryTokens) || includesTokens(queryTokens, tokens);
 }
 
-/** An earlier pin on a street or in a town does not tell where on it the next job is. */
+/** A saved pin for a whole street or locality does not locate the next task within it. */
 function isAreaOnlyQuery(queryTokens: Token[], best: GeocodeResult | undefined): boolean {
   if (best?.matchLevel !== 'street' && best?.matchLevel !== 'locality') return false;
   const firstPart = queryTokens.filter((token) => token.partIndex === 0);

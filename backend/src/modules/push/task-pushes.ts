@@ -1,4 +1,4 @@
-// Decides who is told about a set of task changes, and in which words. Nothing here queries.
+// Selects the recipients and the push text for a set of task changes, without database access.
 import { groupItems } from '@waypost/domain/collections';
 import type { Task } from '@waypost/domain/task';
 import type { RecordedTaskChange, TaskChange } from '../tasks/task-changes';
@@ -97,7 +97,7 @@ export function shouldNotifyDispatchers(change: TaskChange): boolean {
   return isRecorded(change) && getDispatcherReason(change) !== null;
 }
 
-/** Builds one push per recipient. The author of a change is not told about it. */
+/** Builds one push per recipient. The author of a change is not a recipient. */
 export function buildTaskPushes(changes: TaskChange[], dispatcherIds: string[]): Push[] {
   const notices = changes
     .filter(isRecorded)

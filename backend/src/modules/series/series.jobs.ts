@@ -9,7 +9,7 @@ import { listActiveDispatchers } from '../users/users.queries';
 import { lockDueSeries } from './series.queries';
 import { getHorizonDate, saveSeriesWithVisits } from './visit-generation';
 
-/** A new task sends a push, which must not wake its assignee at midnight. */
+/** A new task sends a push, so visits are not generated at night. */
 const EARLIEST_GENERATION_TIME = '08:00';
 
 function generateCompanyVisits(context: ServerContext, company: Company, now: string): Promise<void> {

@@ -1,4 +1,4 @@
-// What a proof of visit says. visit-proof.service.ts builds it, and render-proof.ts draws it.
+// The content of a proof of visit. visit-proof.service.ts builds it, and render-proof.ts draws it.
 
 export type ProofOutcome = 'completed' | 'failed' | 'cancelled' | 'unfinished';
 

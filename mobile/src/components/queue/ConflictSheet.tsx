@@ -48,7 +48,7 @@ function describeWork({ photoIds, commentCount, hasFormResponse }: WorkSummary):
   return parts.length > 0 ? `your ${formatList(parts)}` : 'what you did, and when,';
 }
 
-/** The dispatcher's decision stands, and the employee's work goes to history. */
+/** The dispatcher's change takes precedence, and the employee's work is recorded in history. */
 function SavedWorkSheet({ conflict, isSending }: { conflict: Conflict; isSending: boolean }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();

@@ -41,7 +41,7 @@ function predictCheckIn(
 function predictTask(task: Task, mutation: EventMutation, author: Author): Task {
   const { at } = mutation;
   if (mutation.type === 'comment') return applyComment(task, { ...mutation.body, at });
-  // A dispatcher's decision that a refetch has brought stands.
+  // A dispatcher's change that arrived with a refetch takes precedence.
   if (!isAllowedInStatus(mutation, task.status)) return task;
   if (mutation.type === 'status') return applyStatusChange(task, { ...mutation.body, at });
   return applyCheckIn(task, predictCheckIn(task, mutation, author));

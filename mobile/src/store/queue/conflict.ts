@@ -33,7 +33,7 @@ export interface Conflict {
   version: number;
   status: TaskStatus;
   isReassigned: boolean;
-  /** The dispatchers' changes that the mutation did not know. A former assignee cannot read them. */
+  /** The dispatchers' changes that are newer than the version of the mutation. A former assignee cannot read them. */
   dispatcherEvents: TaskEvent[];
   /** The clientIds of the mutations that are no longer allowed, and go to history as comments. */
   disallowedIds: string[];

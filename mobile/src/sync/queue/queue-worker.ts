@@ -83,7 +83,7 @@ class QueueWorker implements SessionWorker {
       await this.session.store.dispatch(file ? uploadMedia(file) : sendMutation(mutation));
       this.usedRetryCounts.delete(mutation.clientId);
     } catch (error) {
-      // The end of a session says nothing about the mutation, which stays pending for the next one.
+      // The end of a session is not a failure of the mutation, which stays pending for the next session.
       if (!this.session.signal.aborted) this.handleFailure(mutation.clientId, file, error);
     }
   }

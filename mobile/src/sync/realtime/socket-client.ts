@@ -28,7 +28,7 @@ interface UnacknowledgedMessage {
   reject: (error: Error) => void;
 }
 
-/** Returns undefined for a frame that this version of the app does not know. */
+/** Returns undefined for a frame that this version of the app cannot parse. */
 function parseFrame(data: unknown): ServerFrame | undefined {
   try {
     return serverFrameSchema.parse(JSON.parse(String(data)));

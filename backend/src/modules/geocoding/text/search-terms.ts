@@ -45,7 +45,7 @@ export function buildStreetTerms(nameTokens: Token[]): SearchTerms {
   return buildTerms([nameTokens, ...(suffixes.length > 0 ? suffixes : [nameTokens.slice(0, 2)])]);
 }
 
-/** Covers every position at which a street name can stand in the query. */
+/** Covers every position at which a street name can occur in the query. */
 export function buildQueryTerms(tokens: Token[]): SearchTerms {
   const spans = listDistinctiveSuffixes(tokens).flatMap((suffix) =>
     suffix.slice(0, MAX_PHRASE_TOKEN_COUNT).map((_, index) => suffix.slice(0, index + 1)),

@@ -14,7 +14,7 @@ export interface Token {
   text: string;
   /** The spelling used in keys: "street" for "St", "14" for "14th". */
   canonical: string;
-  /** `text` and every word that it can stand for. */
+  /** `text` and every word that it can expand to. */
   forms: string[];
   /** A street type, direction or particle, which does not identify a street by itself. */
   isGeneric: boolean;

@@ -11,7 +11,7 @@ function findFirstNumber(words: string[]): string | undefined {
   return words.find((word) => /^\d/.test(word));
 }
 
-/** The address to save for a chosen result: its label, unless the typed text says more about the same place. */
+/** The address to save for a chosen result: its label, unless the typed text is a more specific form of the same address. */
 export function chooseAddressText(
   typedText: string,
   { label, matchLevel, isHighConfidence }: GeocodeResult,

@@ -51,7 +51,7 @@ function describeChange({ field, from, to }: FieldChange, formatter: Formatter, 
   }
 }
 
-/** One line for each thing that a dispatcher changed in `event`. */
+/** One line for each change that a dispatcher made in `event`. */
 export function describeChanges({ details }: TaskEvent, formatter: Formatter, now: Date): string[] {
   const lines = (details.changes ?? []).flatMap((change) => describeChange(change, formatter, now) ?? []);
   if (details.replacesTaskNumber) lines.push(`Replaces #${details.replacesTaskNumber}`);

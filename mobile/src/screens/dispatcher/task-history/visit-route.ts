@@ -4,7 +4,7 @@ import type { TaskDetail } from '@waypost/domain/task-responses';
 import { MINUTE_MS } from '@waypost/domain/time';
 import type { Track, TrackPoint } from '@waypost/domain/tracking';
 
-/** A fix that is further in time from an event says nothing about where the event happened. */
+/** A fix that is further in time from an event is not used to locate it. */
 const MAX_FIX_OFFSET_MS = 2 * MINUTE_MS;
 
 interface VisitDurations {
