@@ -75,6 +75,6 @@ export function WindowField({ label, value, onChange }: WindowFieldProps): React
 }
 
 const styles = StyleSheet.create({
-  date: { flexGrow: 1, flexBasis: 136 },
+  date: { flexGrow: 1, flexBasis: 164 },
   times: { flexGrow: 1, flexBasis: 212 },
 });
