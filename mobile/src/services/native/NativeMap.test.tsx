@@ -43,7 +43,7 @@ function buildMarker(props = {}) {
 }
 
 async function layOutMarker() {
-  await fireEvent(screen.getByText('1'), 'layout');
+  await fireEvent(screen.getByText('1').parent, 'layout');
   await act(() => jest.advanceTimersByTime(1000));
 }
 
