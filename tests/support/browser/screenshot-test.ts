@@ -13,7 +13,7 @@ const SMALL_PHONE = { viewport: { width: 360, height: 640 }, insets: { top: 24, 
 
 /** Imitates a 130% system font size. Icons and avatars do not scale, and tab labels stop at 115%. */
 const LARGE_TEXT_CSS = `
-  div[dir='auto']:not([aria-hidden], [aria-hidden] *) { zoom: 1.3; }
+  :is(div, h1)[dir='auto']:not([aria-hidden], [aria-hidden] *) { zoom: 1.3; }
   [role='tab'] div[dir='auto']:not([aria-hidden]) { zoom: 1.15; }
   input, textarea { font-size: 21px !important; }
 `;

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { SEVERITY_ICONS, type Severity } from './severity';
 import { Text } from './Text';
-import { addOpacity, darkColors, getTintColor, radii, sizes, spacing } from './theme/tokens';
+import { createThemedStyles } from './theme/theme';
+import { addOpacity, darkColors, radii, sizes, spacing } from './theme/tokens';
+import { Tint } from './Tint';
 import { Touchable } from './Touchable';
 
 export interface BannerProps {
@@ -12,28 +14,43 @@ export interface BannerProps {
   title?: string;
   message?: string;
   icon?: IconName;
-  /** Makes the whole banner a button, which ends with `actionLabel` or a chevron. */
+  /** Makes the whole banner a button, whose first row ends with `actionLabel` or a chevron. */
   onPress?: () => void;
   actionLabel?: string;
 }
 
+function BannerAction({ severity, actionLabel }: Pick<BannerProps, 'severity' | 'actionLabel'>): ReactNode {
+  if (!actionLabel) return <Icon name="chevron-forward" size={18} color={severity} />;
+  return (
+    <Text variant="secondaryStrong" color={severity}>
+      {actionLabel}
+    </Text>
+  );
+}
+
 export function Banner({ severity, title, message, icon, onPress, actionLabel }: BannerProps): ReactNode {
-  const style = [
-    styles.banner,
-    { backgroundColor: getTintColor(severity), borderColor: addOpacity(darkColors[severity], 0.4) },
-  ];
+  const styles = useStyles();
+  const style = [styles.banner, { borderColor: addOpacity(darkColors[severity], 0.5) }];
   const content = (
-    <Row flex align="flex-start">
+    <>
+      <Tint color={severity} />
       <Icon name={icon ?? SEVERITY_ICONS[severity]} size={18} color={severity} />
       <Column flex gap="xxs">
-        {title ? (
-          <Text variant="secondaryStrong" color={severity} style={styles.text}>
-            {title}
-          </Text>
-        ) : null}
-        {message ? <Text style={styles.text}>{message}</Text> : null}
+        <Row align="flex-start">
+          <Column flex>
+            {title ? (
+              <Text variant="secondaryStrong" color={severity} style={styles.text}>
+                {title}
+              </Text>
+            ) : (
+              <Text style={styles.text}>{message}</Text>
+            )}
+          </Column>
+          {onPress && <BannerAction severity={severity} actionLabel={actionLabel} />}
+        </Row>
+        {title && message ? <Text style={styles.text}>{message}</Text> : null}
       </Column>
-    </Row>
+    </>
   );
   if (!onPress)
     return (
@@ -48,26 +65,21 @@ export function Banner({ severity, title, message, icon, onPress, actionLabel }:
       style={style}
     >
       {content}
-      {actionLabel ? (
-        <Text variant="secondaryStrong" color={severity}>
-          {actionLabel}
-        </Text>
-      ) : (
-        <Icon name="chevron-forward" size={18} color={severity} />
-      )}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   banner: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.input,
     borderWidth: 1,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
   },
   text: { fontSize: 14, lineHeight: 19 },
-});
+}));

@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles, useTheme } from './theme/theme';
-import { getTintColor, radii, sizes, spacing, type ColorName } from './theme/tokens';
+import { radii, sizes, spacing, type ColorName } from './theme/tokens';
+import { Tint } from './Tint';
 import { Touchable, type TouchableProps } from './Touchable';
 
 type FilterChipProps = TouchableProps & {
@@ -32,7 +33,7 @@ export function FilterChip({
       style={[styles.chip, isSelected && { borderColor: colors[color] }, style]}
       {...props}
     >
-      {isSelected && <View style={[StyleSheet.absoluteFill, { backgroundColor: getTintColor(color) }]} />}
+      {isSelected && <Tint color={color} />}
       {icon && <Icon name={icon} size={15} color={color} />}
       <Text variant="secondaryStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {label}

@@ -5,7 +5,7 @@ import { Button } from '../../ui';
 import { EMPTY_NOTE, NoteSheet, type Note, type TaskSheetProps } from './NoteSheet';
 import { useTaskAction, type TaskAction } from './use-task-action';
 
-const COMMON_DECLINE_REASONS = ['Too far away', 'No time today', 'Wrong equipment', 'Off sick'];
+const COMMON_DECLINE_REASONS = ['Too far away', 'No time today', 'Wrong tools', 'Off sick'];
 
 function prepareAcceptance(task: Task, { text, photos }: Note): TaskAction {
   return {

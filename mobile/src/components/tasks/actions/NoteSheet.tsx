@@ -17,7 +17,7 @@ export interface Note {
 export const EMPTY_NOTE: Note = { text: '', photos: [] };
 
 /** Lays the chips of a wrapping Row out in two equal columns. */
-export const HALF_WIDTH_CHIP_STYLE = { flexGrow: 1, flexBasis: '45%' } as const;
+export const HALF_WIDTH_CHIP_STYLE = { flexGrow: 1, flexBasis: '45%', paddingHorizontal: 0 } as const;
 
 export interface TaskSheetProps {
   /** The task as it was when the sheet opened, so that a live update neither closes the sheet nor goes unseen. */

@@ -1,27 +1,18 @@
 import { findCurrentTask } from '@waypost/domain/live-map';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useLocationProblem } from '../../../components/location/location-problems';
 import { LocationBanner } from '../../../components/location/LocationBanner';
 import { MapNotice } from '../../../components/map/MapNotice';
-import { createThemedStyles, radii } from '../../../components/ui';
 import { useSession } from '../../../session/session-context';
 import { DestinationCard } from './DestinationCard';
 import type { TaskMapProps } from './TaskMap';
 
 /** One card at a time, so that most of the map stays visible on a small phone. */
 export function TaskMapCard({ tasks, position, onOpenTask }: TaskMapProps): ReactNode {
-  const styles = useStyles();
   const locationProblem = useLocationProblem();
   const currentTask = findCurrentTask(tasks, useSession().userId);
 
-  if (locationProblem) {
-    return (
-      <View style={styles.bannerBackground}>
-        <LocationBanner />
-      </View>
-    );
-  }
+  if (locationProblem) return <LocationBanner />;
   if (!currentTask)
     return (
       <MapNotice
@@ -32,7 +23,3 @@ export function TaskMapCard({ tasks, position, onOpenTask }: TaskMapProps): Reac
     );
   return <DestinationCard task={currentTask} position={position} onPress={() => onOpenTask(currentTask)} />;
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  bannerBackground: { borderRadius: radii.input, backgroundColor: colors.surface },
-}));
