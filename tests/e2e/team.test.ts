@@ -20,8 +20,14 @@ async function openMember(openApp, admin, displayName) {
   return page;
 }
 
-async function fillInvitation(page, email) {
+async function openInvitation(openApp, admin) {
+  const page = await openApp(admin);
+  await openTab(page, 'Team');
   await getButton(page, 'Invite').click();
+  return page;
+}
+
+async function fillInvitation(page, email) {
   await getInput(page, 'Name').fill('Priya Nair');
   await getInput(page, 'Work e-mail').fill(email);
 }
@@ -42,16 +48,14 @@ test('an employee whom a new admin invites can sign in', async ({ server, openAp
 });
 
 test('shows an address in use beside its field', async ({ team, openApp }) => {
-  const page = await openApp(team.admin);
-  await openTab(page, 'Team');
+  const page = await openInvitation(openApp, team.admin);
   await fillInvitation(page, team.employee.email);
   await getButton(page, 'Send invitation').click();
   await expect(getSheet(page).getByRole('alert')).toContainText('Someone already uses this e-mail address.');
 });
 
 test('keeps the input of an invitation that fails offline', async ({ team, openApp }) => {
-  const page = await openApp(team.admin);
-  await openTab(page, 'Team');
+  const page = await openInvitation(openApp, team.admin);
   await fillInvitation(page, createUniqueEmail());
   await updateDeviceSettings(page, { isOffline: true });
   await getButton(page, 'Send invitation').click();

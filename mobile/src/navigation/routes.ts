@@ -16,12 +16,12 @@ export type DispatcherTabParams = {
   Map: undefined;
   Chat: undefined;
   Reports: undefined;
-  Team: undefined;
+  Team: { isInviting: boolean } | undefined;
   Templates: undefined;
 };
 
 export type TaskEditorParams =
-  | { mode: 'create'; initialFields?: Partial<TaskFields>; isRecurring?: boolean }
+  | { mode: 'create'; date?: string; initialFields?: Partial<TaskFields>; isRecurring?: boolean }
   | { mode: 'series'; seriesId: string }
   | { mode: 'edit' | 'duplicate'; taskId: string };
 

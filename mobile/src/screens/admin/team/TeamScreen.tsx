@@ -13,6 +13,7 @@ import {
 } from '../../../components/ui';
 import { formatCount } from '../../../format/text';
 import { useRefetchOnFocus } from '../../../hooks/use-refetch-on-focus';
+import type { DispatcherTabProps } from '../../../navigation/routes';
 import { useInviteUserMutation, useListUsersQuery } from '../../../store/users-api';
 import { isLastAdmin } from './member-state';
 import { MemberFormSheet, type MemberInputs } from './MemberFormSheet';
@@ -26,15 +27,16 @@ function summarizeTeam(members: TeamMember[]): string {
   return `${formatCount(activeMembers.length, 'person', 'people')} · ${onShiftCount} on shift`;
 }
 
-export function TeamScreen(): ReactNode {
+export function TeamScreen({ navigation, route }: DispatcherTabProps<'Team'>): ReactNode {
   const query = useListUsersQuery();
   const { showToast } = useOverlay();
   const [inviteUser] = useInviteUserMutation();
-  const [isInviting, setIsInviting] = useState(false);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedMember = query.data?.find(({ id }) => id === selectedId);
   // No event announces a first sign-in or a new last contact.
   useRefetchOnFocus(query.refetch);
+
+  const setIsInviting = (isInviting: boolean): void => navigation.setParams({ isInviting });
 
   async function sendInvitation(inputs: MemberInputs): Promise<void> {
     await inviteUser(inputs).unwrap();
@@ -71,7 +73,7 @@ export function TeamScreen(): ReactNode {
           )
         }
       </QueryContent>
-      {isInviting && (
+      {route.params?.isInviting && (
         <MemberFormSheet
           title="Invite someone"
           subtitle="We e-mail them how to sign in."

@@ -6,6 +6,7 @@ import { LoadErrorState, NoMatchesState } from './BoardEmptyStates';
 import type { SelectionAction } from './bulk-actions/selected-tasks';
 import { SelectionBar } from './bulk-actions/SelectionBar';
 import type { TaskSelection } from './bulk-actions/use-task-selection';
+import { getSingleDate } from './filters/board-filters';
 import type { BoardFilterState } from './filters/use-board-filters';
 import { NewTaskButton } from './NewTaskButton';
 import { DEFAULT_SORT } from './table/TableHeader';
@@ -31,6 +32,7 @@ export function BoardContent({
   const bottomInset = useBottomInset();
   const [sort, setSort] = useState(DEFAULT_SORT);
   const query = { ...filterState.taskFilters, ...sort };
+  const selectedDate = getSingleDate(query);
   const pages = useTaskPages(query);
   const hasFailed = pages.error !== undefined;
   const retry = (): void => void pages.refreshPages();
@@ -56,6 +58,7 @@ export function BoardContent({
       <TaskTable
         pages={pages}
         queryKey={JSON.stringify(query)}
+        selectedDate={selectedDate}
         selection={selection}
         sort={sort}
         onSortChange={setSort}
@@ -65,7 +68,7 @@ export function BoardContent({
         {selection.isActive ? (
           <SelectionBar selectedCount={selection.tasks.length} onAction={onSelectionAction} />
         ) : (
-          <NewTaskButton />
+          <NewTaskButton date={selectedDate} />
         )}
       </View>
     </>

@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { InviteTeamButton } from '../../../components/account/InviteTeamButton';
 import { Button, EmptyState, ErrorState, Row } from '../../../components/ui';
-import { selectUser } from '../../../store/account-slice';
-import { useAppSelector } from '../../../store/hooks';
+import { getSingleDate } from './filters/board-filters';
 import type { BoardFilterState } from './filters/use-board-filters';
 import { NewTaskButton } from './NewTaskButton';
 
@@ -18,8 +17,6 @@ function ScrollingArea({ children }: PropsWithChildren): ReactNode {
 
 /** For a company that has never had a task. */
 export function NoTasksState(): ReactNode {
-  const navigation = useNavigation();
-  const isAdmin = useAppSelector((state) => selectUser(state).isAdmin);
   return (
     <ScrollingArea>
       <EmptyState
@@ -28,13 +25,7 @@ export function NoTasksState(): ReactNode {
         message="Create your first task and assign it to someone in the field."
       >
         <NewTaskButton />
-        {isAdmin && (
-          <Button
-            variant="secondary"
-            label="Invite your team"
-            onPress={() => navigation.navigate('DispatcherTabs', { screen: 'Team' })}
-          />
-        )}
+        <InviteTeamButton variant="secondary" />
       </EmptyState>
     </ScrollingArea>
   );
@@ -42,7 +33,7 @@ export function NoTasksState(): ReactNode {
 
 /** For a company whose tasks are all outside the current filters. */
 export function NoMatchesState({ filterState }: { filterState: BoardFilterState }): ReactNode {
-  const { isFiltered, resetFilters } = filterState;
+  const { taskFilters, isFiltered, resetFilters } = filterState;
   return (
     <ScrollingArea>
       <EmptyState
@@ -56,7 +47,7 @@ export function NoMatchesState({ filterState }: { filterState: BoardFilterState 
           ) : (
             <Button variant="secondary" label="Show all" onPress={() => resetFilters({ dateRange: {} })} />
           )}
-          <NewTaskButton />
+          <NewTaskButton date={getSingleDate(taskFilters)} />
         </Row>
       </EmptyState>
     </ScrollingArea>

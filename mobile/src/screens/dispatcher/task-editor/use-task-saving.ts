@@ -7,6 +7,7 @@ import { useOverlay } from '../../../components/ui';
 import { pickChangedValues } from '../../../forms/changed-values';
 import { useClientId } from '../../../hooks/use-client-id';
 import { useFormatter } from '../../../hooks/use-formatter';
+import { useNow } from '../../../hooks/use-now';
 import { useCreateSeriesMutation, useEditSeriesMutation } from '../../../store/series-api';
 import { useCreateTaskMutation, useEditTaskMutation, useReplaceTaskMutation } from '../../../store/tasks-api';
 import { getEditedDetail, getEditedSeries, type EditorTarget } from './editor-target';
@@ -28,7 +29,9 @@ const REPLACEMENT_DIALOG = {
 type SaveInputs = (inputs: TaskInputs, scope: EditScope) => Promise<string | null>;
 
 export function useTaskSaving(target: EditorTarget, baseInputs: TaskInputs): SaveInputs {
-  const { timezone } = useFormatter();
+  const formatter = useFormatter();
+  const { timezone } = formatter;
+  const today = formatter.getDate(useNow());
   const { requestConfirmation } = useOverlay();
   const addClientId = useClientId();
   const [sendCreation] = useCreateTaskMutation();
@@ -39,7 +42,9 @@ export function useTaskSaving(target: EditorTarget, baseInputs: TaskInputs): Sav
 
   async function createTask(inputs: TaskInputs): Promise<string> {
     const { task } = await sendCreation(addClientId(convertToTaskFields(inputs))).unwrap();
-    return task.assigneeId ? `Task #${task.number} assigned` : `Task #${task.number} saved as a draft`;
+    const date = formatter.getDate(task.windowStart);
+    const dateText = date === today ? '' : ` for ${formatter.formatDate(date, 'short')}`;
+    return `Task #${task.number}${dateText} ${task.assigneeId ? 'assigned' : 'saved as a draft'}`;
   }
 
   async function createTaskOrSeries(inputs: TaskInputs): Promise<string> {

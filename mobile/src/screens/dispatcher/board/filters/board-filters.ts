@@ -26,8 +26,18 @@ export const OUTCOME_LABELS: Record<TaskOutcome, string> = {
   failed_visit: 'Had a failed visit',
 };
 
-export function convertToBoardFilters({ startDate, endDate, search, ...filters }: TaskFilters): BoardFilters {
-  return { ...filters, dateRange: { startDate, endDate } };
+export function getSingleDate({ startDate, endDate }: DateRange): string | undefined {
+  return startDate === endDate ? startDate : undefined;
+}
+
+/** A range of today becomes the default range, so that the Board still moves on at midnight. */
+export function convertToBoardFilters(
+  { startDate, endDate, search, ...filters }: TaskFilters,
+  today: string,
+): BoardFilters {
+  const dateRange = { startDate, endDate };
+  const isDefaultRange = getSingleDate(dateRange) === today && !search && !filters.attention;
+  return isDefaultRange ? filters : { ...filters, dateRange };
 }
 
 /** The Board shows today by default, but a search or an attention filter covers all dates. */

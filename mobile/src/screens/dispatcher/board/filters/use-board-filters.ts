@@ -27,7 +27,7 @@ export function useBoardFilters(routeFilters: TaskFilters | undefined, today: st
 
   if (routeFilters && routeFilters !== appliedRouteFilters) {
     setAppliedRouteFilters(routeFilters);
-    setFilters(convertToBoardFilters(routeFilters));
+    setFilters(convertToBoardFilters(routeFilters, today));
     setSearchText(routeFilters.search ?? null);
   }
 

@@ -58,7 +58,8 @@ function SelectionMark({ isSelected, isClosed }: { isSelected: boolean; isClosed
 interface TaskRowProps extends RowContent {
   layout: TableLayout;
   timingFlag: ChipProps | null;
-  isToday: boolean;
+  /** Shows the start time instead of `dateLabel`. */
+  showsTime: boolean;
   isSelecting: boolean;
   isSelected: boolean;
   onOpen: (task: Task) => void;
@@ -69,7 +70,7 @@ interface TaskRowProps extends RowContent {
 export const TaskRow = memo(function TaskRow({
   layout,
   timingFlag,
-  isToday,
+  showsTime,
   isSelecting,
   isSelected,
   onOpen,
@@ -106,7 +107,7 @@ export const TaskRow = memo(function TaskRow({
               </Text>
               <Row wrap style={styles.details}>
                 <Text variant="secondary">
-                  {isToday ? formatter.formatTime(task.windowStart) : dateLabel}
+                  {showsTime ? formatter.formatTime(task.windowStart) : dateLabel}
                 </Text>
                 {flags.map((flag) => (
                   <Chip key={flag.label} isPlain {...flag} />

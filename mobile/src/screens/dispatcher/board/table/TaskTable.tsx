@@ -18,6 +18,8 @@ interface TaskTableProps extends SortProps {
   pages: TaskPages;
   /** Identifies the filters and the sort order. When it changes, the list returns to its first row. */
   queryKey: string;
+  /** Set when the filters select a single date. */
+  selectedDate: string | undefined;
   selection: TaskSelection;
   onReschedule: (task: Task) => void;
 }
@@ -26,6 +28,7 @@ interface TaskTableProps extends SortProps {
 export function TaskTable({
   pages,
   queryKey,
+  selectedDate,
   selection,
   onReschedule,
   ...sortProps
@@ -61,7 +64,7 @@ export function TaskTable({
         task={task}
         assigneeName={assignee?.displayName}
         dateLabel={formatter.formatRelativeDate(date, now)}
-        isToday={date === today}
+        showsTime={date === (selectedDate ?? today)}
         timingFlag={getTimingFlag(task, assignee, now)}
         layout={layout}
         isSelecting={selection.isActive}

@@ -1,6 +1,7 @@
 import type { DayPlan } from '@waypost/domain/day-plan';
 import { isAssignable, type TeamMember } from '@waypost/domain/user';
 import type { ReactNode } from 'react';
+import { InviteTeamButton } from '../../../../components/account/InviteTeamButton';
 import { StackHeader } from '../../../../components/layout/ScreenHeaders';
 import { EmptyState, QueryContent, Screen } from '../../../../components/ui';
 import { useFormatter } from '../../../../hooks/use-formatter';
@@ -37,8 +38,10 @@ export function PlanSetup({ initialDate, previousInputs, onPlanned }: PlanSetupP
         <EmptyState
           icon="people-outline"
           title="No employees to plan for"
-          message="An admin can invite employees on the Team tab."
-        />
+          message="You can plan routes once an admin has invited an employee."
+        >
+          <InviteTeamButton />
+        </EmptyState>
       );
     }
     const date = initialDate ?? formatter.getDate(now);
