@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { loadBundledLocalities } from '@waypost/backend/modules/geocoding/localities';
 import { offsetPoint } from '@waypost/domain/geo';
 import { test as browserTest } from '../support/browser/browser-test';
 import {
@@ -84,6 +85,14 @@ test('has the dispatcher confirm the pin of an uncertain match', async ({ team, 
   await getButton(page, /Street only · confirm the pin$/).click();
   await getButton(page, 'Confirm pin').click();
   expect(await saveAndFetchTask(page, team)).toMatchObject({ address: '9000 P Street Northwest' });
+});
+
+test("does not offer a town's centre as the pin", async ({ server, openEditor }) => {
+  await loadBundledLocalities(server.pool, server.logger);
+  const page = await openEditor();
+  await searchAddress(page, '40 West Street, Annapolis');
+  await getButton(page, /^Annapolis, Maryland/).click();
+  await expect(getButton(page, 'Tap the map to set the pin')).toBeDisabled();
 });
 
 test('saves an unknown address unchanged, with a pin set on the map', async ({ team, openEditor }) => {

@@ -1,3 +1,4 @@
+import type { Task } from '@waypost/domain/task';
 import type { TaskCounts, TaskFilters, TaskListResponse, TaskSort } from '@waypost/domain/task-list';
 import type { ApiRequest } from '../api/api-client';
 import type { AppThunk } from './create-store';
@@ -18,6 +19,11 @@ const taskListApi = serverApi.injectEndpoints({
       query: ({ queryArg, pageParam }) => buildTaskListRequest(queryArg, pageParam, PAGE_SIZE),
       providesTags: ['TaskList'],
     }),
+    getLatestTask: build.query<Task | null, void>({
+      query: () => buildTaskListRequest({ sortBy: 'window', sortDirection: 'desc' }, null, 1),
+      transformResponse: ({ tasks }: TaskListResponse) => tasks[0] ?? null,
+      providesTags: ['TaskList'],
+    }),
     getTaskCounts: build.query<TaskCounts, void>({
       query: () => ({ url: '/task-counts' }),
       providesTags: ['TaskList'],
@@ -33,4 +39,4 @@ export function evictLaterPages(query: TaskQuery): AppThunk<unknown> {
   });
 }
 
-export const { useListTaskPagesInfiniteQuery, useGetTaskCountsQuery } = taskListApi;
+export const { useListTaskPagesInfiniteQuery, useGetLatestTaskQuery, useGetTaskCountsQuery } = taskListApi;

@@ -42,8 +42,8 @@ export function AddressMatches({
       {hasNoMatches && (
         <Text color="secondaryText">
           {text === ''
-            ? 'Type a street and number, or paste coordinates.'
-            : 'We don’t know this address yet.'}
+            ? 'Type a number, street and town, or paste coordinates.'
+            : 'We don’t know this address yet. Add its town to open the map there. Once you set a pin, we remember it.'}
         </Text>
       )}
       {text === '' && sites.length > 0 && <Text variant="overline">Saved sites</Text>}
@@ -59,11 +59,12 @@ export function AddressMatches({
       ))}
       {results.map((result, index) => {
         const { label, icon } = MATCH_APPEARANCES[result.matchLevel];
+        const pinAction = result.matchLevel === 'locality' ? 'set' : 'confirm';
         return (
           <ListRow
             key={index}
             title={result.label}
-            subtitle={result.isHighConfidence ? 'Exact match' : `${label} · confirm the pin`}
+            subtitle={result.isHighConfidence ? 'Exact match' : `${label} · ${pinAction} the pin`}
             leading={
               <IconTile
                 name={icon}

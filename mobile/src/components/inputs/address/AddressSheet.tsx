@@ -6,6 +6,7 @@ import type { TaskFields } from '@waypost/domain/task';
 import { getLastPosition } from '@waypost/domain/tracking';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
+import { useGetLatestTaskQuery } from '../../../store/task-list-api';
 import { useListUsersQuery } from '../../../store/users-api';
 import { PinPickerSheet } from '../../map/PinPickerSheet';
 import { SearchField, Sheet } from '../../ui';
@@ -22,6 +23,8 @@ export type PinnedAddress = Pick<TaskFields, 'address' | 'lat' | 'lng'> & {
 interface UnconfirmedPin {
   address: string;
   initialPoint: Point | null;
+  /** Where the map opens when there is no `initialPoint`. */
+  nearbyPoints: Point[];
 }
 
 interface AddressSheetProps {
@@ -31,6 +34,14 @@ interface AddressSheetProps {
   /** Offers the saved sites too. */
   onSelectSite?: (site: Site) => void;
   onClose: () => void;
+}
+
+/** Points in the area where the company works. */
+function useCompanyPoints(): Point[] {
+  const { data: users = [] } = useListUsersQuery();
+  const positions = users.flatMap((user) => getLastPosition(user) ?? []);
+  const { currentData: latestTask } = useGetLatestTaskQuery(undefined, { skip: positions.length > 0 });
+  return latestTask ? [latestTask] : positions;
 }
 
 export function AddressSheet({
@@ -45,7 +56,7 @@ export function AddressSheet({
   const [unconfirmedPin, setUnconfirmedPin] = useState<UnconfirmedPin | null>(null);
   const text = inputText.trim();
   const search = useAddressSearch(text, onSelectSite !== undefined);
-  const { data: users = [] } = useListUsersQuery();
+  const companyPoints = useCompanyPoints();
   const [bestResult] = search.results;
 
   function confirmAddress(address: string, { lat, lng }: Point, pinSource: PinnedAddress['pinSource']): void {
@@ -53,9 +64,9 @@ export function AddressSheet({
     onClose();
   }
 
-  function requestPin(address: string, initialPoint: Point | null): void {
+  function requestPin(address: string, initialPoint: Point | null, match: Point | undefined): void {
     Keyboard.dismiss();
-    setUnconfirmedPin({ address, initialPoint });
+    setUnconfirmedPin({ address, initialPoint, nearbyPoints: match ? [match] : companyPoints });
   }
 
   function selectResult(result: GeocodeResult): void {
@@ -63,7 +74,8 @@ export function AddressSheet({
     const address =
       search.isSearching && result.isHighConfidence ? result.label : chooseAddressText(text, result);
     if (result.isHighConfidence) confirmAddress(address, result, 'geocoder');
-    else requestPin(address, result);
+    // A town's centre is not offered as the pin, because it can be kilometres from the site.
+    else requestPin(address, result.matchLevel === 'locality' ? null : result, result);
   }
 
   function selectExactResult(): void {
@@ -98,14 +110,13 @@ export function AddressSheet({
           search={search}
           onSelectSite={selectSite}
           onSelectResult={selectResult}
-          onSetPin={() => requestPin(text, value)}
+          onSetPin={() => requestPin(text, value, bestResult)}
         />
       </ScrollView>
       {unconfirmedPin && (
         <PinPickerSheet
           {...unconfirmedPin}
           radiusM={radiusM}
-          nearbyPoints={bestResult ? [bestResult] : users.flatMap((user) => getLastPosition(user) ?? [])}
           onConfirm={(point) => confirmAddress(unconfirmedPin.address, point, 'dispatcher')}
           onClose={() => setUnconfirmedPin(null)}
         />
