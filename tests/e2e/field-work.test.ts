@@ -77,6 +77,14 @@ test('an off-shift check-in offers to start the shift', async ({ team, openApp }
   await expect(getText(page, /^On shift since/)).toBeVisible();
 });
 
+test('the shift starts from Tasks', async ({ team, openApp }) => {
+  const page = await openApp(team.employee);
+
+  await getButton(page, 'Start my shift').click();
+
+  await expect(getText(page, /^On shift since/)).toBeVisible();
+});
+
 test('a check-in carries its photos', async ({ team, openApp }) => {
   const { page, task } = await openNewTask(openApp, team, { status: 'accepted' });
 

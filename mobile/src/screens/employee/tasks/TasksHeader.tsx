@@ -3,24 +3,47 @@ import { isOpenStatus } from '@waypost/domain/task-status';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TabHeader } from '../../../components/layout/ScreenHeaders';
-import { Column, darkColors, ProgressBar, radii, Row, Text } from '../../../components/ui';
-import type { Formatter } from '../../../format/formatter';
+import {
+  addOpacity,
+  Column,
+  darkColors,
+  Icon,
+  ProgressBar,
+  radii,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  useOverlay,
+} from '../../../components/ui';
+import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useFormatter } from '../../../hooks/use-formatter';
-import { useShift, type Shift } from '../../../hooks/use-shift';
+import { useShift } from '../../../hooks/use-shift';
 
-function describeShift({ startedAt, isTracked }: Shift, formatter: Formatter): string {
-  if (startedAt === null) return 'Off shift';
-  return isTracked ? `On shift since ${formatter.formatTime(startedAt)}` : 'On shift, not sharing';
+function StartShiftButton(): ReactNode {
+  const { setShiftOn } = useShift();
+  const { showToast } = useOverlay();
+  const shiftChange = useAsyncAction(setShiftOn, (message) => showToast(message, 'error'));
+  return (
+    <Touchable label="Start my shift" style={styles.startButton} onPress={() => shiftChange.run(true)}>
+      <Icon name="play" size={14} color="onHeader" />
+      <Text variant="secondaryStrong" color="onHeader">
+        Start my shift
+      </Text>
+    </Touchable>
+  );
 }
 
 function ShiftStatus(): ReactNode {
   const formatter = useFormatter();
-  const shift = useShift();
+  const { startedAt, isTracked } = useShift();
+  if (startedAt === null) return <StartShiftButton />;
   return (
     <Row>
-      <View style={[styles.shiftDot, shift.isTracked && styles.activeShiftDot]} />
+      <View style={[styles.shiftDot, isTracked && styles.activeShiftDot]} />
       <Text variant="secondaryStrong" color="onHeader">
-        {describeShift(shift, formatter)}
+        {isTracked ? `On shift since ${formatter.formatTime(startedAt)}` : 'On shift, not sharing'}
       </Text>
     </Row>
   );
@@ -51,7 +74,16 @@ export function TasksHeader({ todayTasks, now }: { todayTasks: Task[]; now: Date
 }
 
 const styles = StyleSheet.create({
-  // The header gradient is the same in both themes, and so are these dots.
+  // The header gradient is the same in both themes, and so are these colours.
+  startButton: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.input,
+    backgroundColor: addOpacity(darkColors.onPrimary, 0.45),
+  },
   shiftDot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: darkColors.secondaryText },
   activeShiftDot: { backgroundColor: darkColors.success },
 });
