@@ -90,11 +90,16 @@ export class Formatter {
     return date === this.getDate(now) ? time : `${this.formatRelativeDate(date, now, 'short')}, ${time}`;
   }
 
-  /** "10:00 – 11:00". An end on a later date is preceded by that date. */
+  /** The time alone on the date of `windowStart`; otherwise "Jan 9, 9:05". */
+  formatTimeInWindow(instant: Instant, windowStart: string): string {
+    const date = this.getDate(instant);
+    const time = this.formatTime(instant);
+    return date === this.getDate(windowStart) ? time : `${this.formatDate(date, 'short')}, ${time}`;
+  }
+
+  /** "10:00 – 11:00" */
   formatWindow({ windowStart, windowEnd }: TimeWindow): string {
-    const endDate = this.getDate(windowEnd);
-    const endPrefix = endDate === this.getDate(windowStart) ? '' : `${this.formatDate(endDate, 'short')}, `;
-    return `${this.formatTime(windowStart)} – ${endPrefix}${this.formatTime(windowEnd)}`;
+    return `${this.formatTime(windowStart)} – ${this.formatTimeInWindow(windowEnd, windowStart)}`;
   }
 
   /** "Today, 10:00 – 11:00" */

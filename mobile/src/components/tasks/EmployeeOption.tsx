@@ -1,6 +1,6 @@
 import { calculateDistanceM, type Point } from '@waypost/domain/geo';
 import { getLastPosition, isPositionSuggestible } from '@waypost/domain/tracking';
-import type { TeamMember } from '@waypost/domain/user';
+import { isInvitationPending, type TeamMember } from '@waypost/domain/user';
 import type { ReactNode } from 'react';
 import { formatAge, formatCount } from '../../format/text';
 import { useFormatter } from '../../hooks/use-formatter';
@@ -33,14 +33,17 @@ export function rankByDistance(
   );
 }
 
-function describeEmployee(
-  { active, shiftOn, openTaskCount, lastFixAt, distanceM }: RankedEmployee,
-  now: Date,
-): string {
+export function describeAvailability(employee: TeamMember): string {
+  if (!employee.active) return 'deactivated';
+  if (isInvitationPending(employee)) return 'not signed in yet';
+  return employee.shiftOn ? 'on shift' : 'off shift';
+}
+
+function describeEmployee(employee: RankedEmployee, now: Date): string {
+  const { active, openTaskCount, lastFixAt, distanceM } = employee;
   const workload = formatCount(openTaskCount, 'open task');
-  if (!active) return `${workload} · deactivated`;
-  if (distanceM !== null && lastFixAt) return `${workload} · ${formatAge(lastFixAt, now)}`;
-  return shiftOn ? `${workload} · on shift` : workload;
+  if (active && distanceM !== null && lastFixAt) return `${workload} · seen ${formatAge(lastFixAt, now)}`;
+  return `${workload} · ${describeAvailability(employee)}`;
 }
 
 interface EmployeeOptionProps {

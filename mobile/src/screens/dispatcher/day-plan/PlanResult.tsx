@@ -25,10 +25,16 @@ interface AppliedPlan {
   response: ApplyDayPlanResponse;
 }
 
-function describeAppliedTasks({ plan, response: { appliedTaskIds } }: AppliedPlan): string {
+function describeAppliedTasks({ plan, response: { appliedTaskIds, skippedTasks } }: AppliedPlan): string {
   const assignedCount = appliedTaskIds.filter((taskId) => !isTaskFixed(getPlanTask(plan, taskId))).length;
-  const plannedText = `Employees now see a planned time for ${formatCount(appliedTaskIds.length, 'stop')}.`;
-  return assignedCount > 0 ? `${formatCount(assignedCount, 'task')} assigned. ${plannedText}` : plannedText;
+  const unroutedCount = plan.tasks.length - appliedTaskIds.length - skippedTasks.length;
+  return [
+    assignedCount > 0 && `${formatCount(assignedCount, 'task')} assigned.`,
+    `Employees now see a planned time for ${formatCount(appliedTaskIds.length, 'stop')}.`,
+    unroutedCount > 0 && `You still have ${formatCount(unroutedCount, 'task')} to assign.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 function SkippedTaskList({ plan, response }: AppliedPlan): ReactNode {

@@ -44,9 +44,6 @@ export function formatRouteTotals(
 export function formatPlanTotals(routes: PlanRoute[], formatter: Formatter): string {
   const stopCount = routes.reduce((sum, route) => sum + route.stops.length, 0);
   const distanceM = routes.reduce((sum, route) => sum + route.distanceM, 0);
-  return [
-    formatCount(routes.length, 'route'),
-    formatCount(stopCount, 'stop'),
-    formatter.formatDistance(distanceM),
-  ].join(' · ');
+  const countsText = `${formatCount(routes.length, 'route')} · ${formatCount(stopCount, 'stop')}`;
+  return distanceM === 0 ? countsText : `${countsText} · ${formatter.formatDistance(distanceM)}`;
 }

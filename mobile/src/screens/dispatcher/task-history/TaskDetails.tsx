@@ -37,7 +37,7 @@ export function TaskDetails({
       <ListCard>
         <ListRow
           title={task.address}
-          subtitle={`Check-in within ${radius} · ${serviceDuration} planned`}
+          subtitle={`Check-in within ${radius} · ${serviceDuration} on site`}
           leading={<IconTile name="location" size={ICON_SIZE} />}
         />
         {assigneeName ? (

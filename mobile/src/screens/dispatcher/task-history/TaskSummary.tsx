@@ -9,7 +9,9 @@ import { useNow } from '../../../hooks/use-now';
 export function TaskSummary({ task }: { task: Task }): ReactNode {
   const formatter = useFormatter();
   const now = useNow();
-  const plannedTime = task.plannedArrival ? ` · planned ${formatter.formatTime(task.plannedArrival)}` : '';
+  const plannedTime = task.plannedArrival
+    ? ` · planned ${formatter.formatTimeInWindow(task.plannedArrival, task.windowStart)}`
+    : '';
   return (
     <Column gap="sm">
       <Row wrap>

@@ -65,7 +65,10 @@ export function TaskSummary({ task }: { task: Task }): ReactNode {
       </Text>
       <Fact icon="time-outline" text={schedule} />
       {task.plannedArrival ? (
-        <Fact icon="flag-outline" text={`Planned arrival ${formatter.formatTime(task.plannedArrival)}`} />
+        <Fact
+          icon="flag-outline"
+          text={`Planned arrival ${formatter.formatTimeInWindow(task.plannedArrival, task.windowStart)}`}
+        />
       ) : null}
       {task.reference ? <Fact icon="pricetag-outline" text={`Reference ${task.reference}`} /> : null}
     </Column>

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { TeamMember } from '@waypost/domain/user';
 import { useState, type ReactNode } from 'react';
+import { describeAvailability } from '../../../../components/tasks/EmployeeOption';
 import {
   Avatar,
   Button,
@@ -67,14 +68,14 @@ function EmployeesSheet({ onClose, ...selection }: SelectionProps & { onClose: (
       <FlashList
         data={employees.filter(({ displayName }) => matchesSearch(displayName, searchText))}
         keyExtractor={({ id }) => id}
-        renderItem={({ item: { id, displayName, openTaskCount, shiftOn } }) => (
+        renderItem={({ item: employee }) => (
           <OptionRow
             role="checkbox"
-            title={displayName}
-            subtitle={`${formatCount(openTaskCount, 'open task')} · ${shiftOn ? 'on shift' : 'off shift'}`}
-            leading={<Avatar name={displayName} size={36} />}
-            isSelected={selectedIds.includes(id)}
-            onPress={() => toggleEmployee(id)}
+            title={employee.displayName}
+            subtitle={`${formatCount(employee.openTaskCount, 'open task')} · ${describeAvailability(employee)}`}
+            leading={<Avatar name={employee.displayName} size={36} />}
+            isSelected={selectedIds.includes(employee.id)}
+            onPress={() => toggleEmployee(employee.id)}
           />
         )}
         ListEmptyComponent={<Text variant="secondary">Nobody has that name.</Text>}
