@@ -5,7 +5,6 @@ import { useController, useForm, type Control, type Resolver } from 'react-hook-
 import type { z } from 'zod';
 import { describeError } from '../../../api/describe-error';
 import { getErrorCode } from '../../../api/request-errors';
-import { convertToResolverResult } from '../../../components/inputs/resolver-result';
 import {
   Banner,
   Button,
@@ -18,6 +17,7 @@ import {
 } from '../../../components/ui';
 import { ROLE_LABELS } from '../../../format/roles';
 import { pickChangedValues } from '../../../forms/changed-values';
+import { convertToResolverResult } from '../../../forms/resolvers';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { OpenTasksBanner } from './OpenTasksBanner';
 

@@ -9,7 +9,7 @@ import {
 } from '@waypost/domain/form-template';
 import { MAX_FIELD_ITEM_COUNT, MAX_FIELD_OPTION_COUNT, MAX_NAME_LENGTH } from '@waypost/domain/limits';
 import type { Resolver } from 'react-hook-form';
-import { convertToResolverResult } from '../../../components/inputs/resolver-result';
+import { convertToResolverResult } from '../../../forms/resolvers';
 
 interface FieldInputs extends Pick<FieldDefinition, 'key' | 'label' | 'type' | 'required'> {
   /** One option per line. */

@@ -8,8 +8,8 @@ import type { PinnedAddress } from '../../../components/inputs/address/AddressSh
 import { RadiusField } from '../../../components/inputs/RadiusField';
 import { Button, ControlledTextField, ErrorText, Sheet, useOverlay } from '../../../components/ui';
 import { pickChangedValues } from '../../../forms/changed-values';
-import { createResolver } from '../../../forms/create-resolver';
 import { findRadiusError, getDrawnRadiusM } from '../../../forms/radius-input';
+import { createResolver } from '../../../forms/resolvers';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useClientId } from '../../../hooks/use-client-id';
 import { useSaveSiteMutation } from '../../../store/sites-api';

@@ -6,7 +6,7 @@ import { DEFAULT_TASK_FIELDS, pickTaskFields, taskFieldsSchema, type TaskFields 
 import { addMilliseconds, getLocalDate, HOUR_MS, MINUTE_MS } from '@waypost/domain/time';
 import type { PinnedAddress } from '../../../components/inputs/address/AddressSheet';
 import { findRadiusError } from '../../../forms/radius-input';
-import type { InputErrors } from '../../../forms/create-resolver';
+import type { InputErrors } from '../../../forms/resolvers';
 
 const DEFAULT_START_STEP_MS = 30 * MINUTE_MS;
 const DEFAULT_WINDOW_DURATION_MS = HOUR_MS;

@@ -2,7 +2,7 @@ import { isAssignable } from '@waypost/domain/user';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { pickChangedValues } from '../../../forms/changed-values';
-import { createResolver, type InputErrors } from '../../../forms/create-resolver';
+import { createResolver, type InputErrors } from '../../../forms/resolvers';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { useSession } from '../../../session/session-context';
 import { useListTemplatesQuery } from '../../../store/templates-api';

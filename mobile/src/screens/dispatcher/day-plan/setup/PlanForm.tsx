@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { describeError } from '../../../../api/describe-error';
 import { getErrorCode } from '../../../../api/request-errors';
 import { Button, ErrorText, ScrollContent } from '../../../../components/ui';
-import { createResolver } from '../../../../forms/create-resolver';
+import { createResolver } from '../../../../forms/resolvers';
 import { useAsyncAction } from '../../../../hooks/use-async-action';
 import { useFormatter } from '../../../../hooks/use-formatter';
 import { useNow } from '../../../../hooks/use-now';

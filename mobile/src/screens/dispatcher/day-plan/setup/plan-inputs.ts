@@ -1,7 +1,7 @@
 import { dayPlanRequestSchema, type DayPlanRequest } from '@waypost/domain/day-plan';
 import { MAX_DAY_PLAN_EMPLOYEE_COUNT, MAX_DAY_PLAN_TASK_COUNT } from '@waypost/domain/limits';
 import { addDays, convertLocalTime, getLocalDate } from '@waypost/domain/time';
-import type { InputErrors } from '../../../../forms/create-resolver';
+import type { InputErrors } from '../../../../forms/resolvers';
 import type { PlanPreferences } from '../../../../store/plan-preferences-slice';
 
 type DailyInputs = Pick<DayPlanRequest, 'date' | 'employeeIds'>;
