@@ -1,8 +1,8 @@
 import type { TeamMember } from '@waypost/domain/user';
 import { useState, type ReactNode } from 'react';
+import { NewAssigneeSheet } from '../../../components/bulk-actions/TransferSheet';
 import { Banner } from '../../../components/ui';
 import { formatCount } from '../../../format/text';
-import { NewAssigneeSheet } from '../../dispatcher/board/bulk-actions/TransferSheet';
 
 /** Warns that `member` is about to lose access to their open tasks, and offers to move them. */
 export function OpenTasksBanner({ member }: { member: TeamMember }): ReactNode {

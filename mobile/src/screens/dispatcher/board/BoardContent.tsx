@@ -1,18 +1,18 @@
 import type { Task } from '@waypost/domain/task';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { SelectionAction } from '../../../components/bulk-actions/selected-tasks';
 import { Banner, spacing, useBottomInset } from '../../../components/ui';
+import { useTaskPages } from '../../../hooks/use-task-pages';
 import { LoadErrorState, NoMatchesState } from './BoardEmptyStates';
-import type { SelectionAction } from './bulk-actions/selected-tasks';
-import { SelectionBar } from './bulk-actions/SelectionBar';
-import type { TaskSelection } from './bulk-actions/use-task-selection';
 import { getSingleDate } from './filters/board-filters';
 import type { BoardFilterState } from './filters/use-board-filters';
 import { NewTaskButton } from './NewTaskButton';
+import { SelectionBar } from './selection/SelectionBar';
+import type { TaskSelection } from './selection/use-task-selection';
 import { DEFAULT_SORT } from './table/TableHeader';
 import { TableSkeleton } from './table/TableSkeleton';
 import { TaskTable } from './table/TaskTable';
-import { useTaskPages } from './use-task-pages';
 
 interface BoardContentProps {
   filterState: BoardFilterState;

@@ -6,9 +6,9 @@ import { IconButton, SearchField } from '../../../components/ui';
 import { formatCount } from '../../../format/text';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { AttentionCounts } from './AttentionCounts';
-import { SelectAllButton } from './bulk-actions/SelectAllButton';
-import type { TaskSelection } from './bulk-actions/use-task-selection';
 import type { BoardFilterState } from './filters/use-board-filters';
+import { SelectAllButton } from './selection/SelectAllButton';
+import type { TaskSelection } from './selection/use-task-selection';
 
 interface BoardHeaderProps {
   counts: TaskCounts | undefined;

@@ -2,6 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import type { Task } from '@waypost/domain/task';
 import { SECOND_MS } from '@waypost/domain/time';
 import { useCallback, useState, type ReactNode } from 'react';
+import { AssignSheet } from '../../../components/bulk-actions/AssignSheet';
+import { CancelSheet } from '../../../components/bulk-actions/CancelSheet';
+import { RescheduleSheet } from '../../../components/bulk-actions/RescheduleSheet';
+import type { SelectionAction } from '../../../components/bulk-actions/selected-tasks';
+import { TransferSheet } from '../../../components/bulk-actions/TransferSheet';
 import { Screen } from '../../../components/ui';
 import { useBackButton } from '../../../hooks/use-back-button';
 import { useFormatter } from '../../../hooks/use-formatter';
@@ -12,14 +17,9 @@ import { BoardContent } from './BoardContent';
 import { NoTasksState } from './BoardEmptyStates';
 import { BoardHeader } from './BoardHeader';
 import { BoardMenu } from './BoardMenu';
-import { AssignSheet } from './bulk-actions/AssignSheet';
-import { CancelSheet } from './bulk-actions/CancelSheet';
-import { RescheduleSheet } from './bulk-actions/RescheduleSheet';
-import type { SelectionAction } from './bulk-actions/selected-tasks';
-import { TransferSheet } from './bulk-actions/TransferSheet';
-import { useTaskSelection } from './bulk-actions/use-task-selection';
 import { FilterBar } from './filters/FilterBar';
 import { useBoardFilters } from './filters/use-board-filters';
+import { useTaskSelection } from './selection/use-task-selection';
 
 /** Tasks become late without any write, so no socket event updates the counts then. */
 const COUNTS_POLLING_INTERVAL_MS = 30 * SECOND_MS;

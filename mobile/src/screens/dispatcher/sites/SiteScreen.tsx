@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { StackHeader } from '../../../components/layout/ScreenHeaders';
 import { SiteMap } from '../../../components/map/SiteMap';
+import { VisitList } from '../../../components/tasks/VisitList';
 import {
   Banner,
   Button,
@@ -23,7 +24,6 @@ import { useExternalApps } from '../../../hooks/use-external-apps';
 import { useFormatter } from '../../../hooks/use-formatter';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useArchiveSiteMutation, useGetSiteQuery } from '../../../store/sites-api';
-import { VisitList } from '../VisitList';
 import { SiteSheet } from './SiteSheet';
 
 const ICON_SIZE = 40;

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeError } from '../../../api/describe-error';
 import { EmployeeOption, rankByDistance } from '../../../components/tasks/EmployeeOption';
+import { EmployeePicker } from '../../../components/tasks/EmployeePicker';
 import {
   Banner,
   Button,
@@ -26,7 +27,6 @@ import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useNow } from '../../../hooks/use-now';
 import { useLazyListAssigneeSuggestionsQuery } from '../../../store/assignee-suggestions-api';
 import { useListUsersQuery } from '../../../store/users-api';
-import { EmployeeOptions } from '../board/EmployeeOptions';
 
 const SHORTLIST_LENGTH = 3;
 const NO_EMPLOYEES_MESSAGE = 'There are no active employees. An admin can invite them from Team.';
@@ -103,7 +103,7 @@ function Shortlist({
       </ListCard>
       {isSheetOpen && (
         <Sheet title="Assignee" subtitle={site && 'Nearest first'} onClose={() => setIsSheetOpen(false)}>
-          <EmployeeOptions
+          <EmployeePicker
             site={site}
             isListed={isAssignable}
             emptyMessage={NO_EMPLOYEES_MESSAGE}

@@ -1,6 +1,9 @@
 import type { Task } from '@waypost/domain/task';
 import type { TaskDetail } from '@waypost/domain/task-responses';
 import { useState, type ReactNode } from 'react';
+import { AssignSheet } from '../../../components/bulk-actions/AssignSheet';
+import { CancelSheet } from '../../../components/bulk-actions/CancelSheet';
+import { RescheduleSheet } from '../../../components/bulk-actions/RescheduleSheet';
 import { StackHeader } from '../../../components/layout/ScreenHeaders';
 import {
   ActionSheet,
@@ -14,9 +17,6 @@ import {
 import type { ScreenProps } from '../../../navigation/routes';
 import { useGetTaskDetailQuery } from '../../../store/tasks-api';
 import { useListUsersQuery } from '../../../store/users-api';
-import { AssignSheet } from '../board/bulk-actions/AssignSheet';
-import { CancelSheet } from '../board/bulk-actions/CancelSheet';
-import { RescheduleSheet } from '../board/bulk-actions/RescheduleSheet';
 import { EndSeriesSheet } from '../series/EndSeriesSheet';
 import { FormResponses } from './FormResponses';
 import { RouteAndTimeline } from './RouteAndTimeline';

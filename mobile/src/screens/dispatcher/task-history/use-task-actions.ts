@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Task } from '@waypost/domain/task';
+import type { SelectionAction } from '../../../components/bulk-actions/selected-tasks';
 import type { SheetAction } from '../../../components/ui';
 import { getFirstName } from '../../../format/text';
 import { useExternalApps } from '../../../hooks/use-external-apps';
 import type { ScreenProps } from '../../../navigation/routes';
-import type { SelectionAction } from '../board/bulk-actions/selected-tasks';
 import type { TaskActionName } from './task-actions';
 
 export type TaskSheetName = SelectionAction | 'cancelFollowing' | 'menu';

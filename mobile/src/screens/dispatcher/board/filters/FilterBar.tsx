@@ -1,12 +1,12 @@
 import type { TaskFilters } from '@waypost/domain/task-list';
 import type { TaskStatus } from '@waypost/domain/task-status';
 import { useState, type ReactNode } from 'react';
+import { EmployeePicker } from '../../../../components/tasks/EmployeePicker';
 import { STATUS_APPEARANCES } from '../../../../components/tasks/task-appearance';
 import { Button, FilterChip, FilterChipBar, Sheet } from '../../../../components/ui';
 import type { Formatter } from '../../../../format/formatter';
 import { useFormatter } from '../../../../hooks/use-formatter';
 import { useListUsersQuery } from '../../../../store/users-api';
-import { EmployeeOptions } from '../EmployeeOptions';
 import { ATTENTION_LABELS, OUTCOME_LABELS, type BoardFilters, type DateRange } from './board-filters';
 import { findDatePreset, listDatePresets } from './date-presets';
 import { DateFilterSheet } from './DateFilterSheet';
@@ -123,7 +123,7 @@ export function FilterBar({ filters, today, onChange }: FilterBarProps): ReactNo
             )
           }
         >
-          <EmployeeOptions
+          <EmployeePicker
             isListed={(user) => user.role === 'employee' || user.openTaskCount > 0}
             emptyMessage="There are no employees yet. An admin can invite them from Team."
             selectedId={assigneeId}

@@ -1,9 +1,9 @@
 import { isReplacedByAssignment } from '@waypost/domain/bulk-actions';
 import { isAssignable, type User } from '@waypost/domain/user';
 import { useState, type ReactNode } from 'react';
-import { Banner } from '../../../../components/ui';
-import { getFirstName } from '../../../../format/text';
-import { EmployeeOptions } from '../EmployeeOptions';
+import { getFirstName } from '../../format/text';
+import { EmployeePicker } from '../tasks/EmployeePicker';
+import { Banner } from '../ui';
 import { BulkActionSheet } from './BulkActionSheet';
 import {
   formatActionLabel,
@@ -33,7 +33,7 @@ export function AssignSheet({ tasks, ...callbacks }: SelectionSheetProps): React
           message={`${formatSubset(replacedCount, tasks)} already accepted, and will be cancelled and created again for the new employee.`}
         />
       )}
-      <EmployeeOptions
+      <EmployeePicker
         isListed={(user) => isAssignable(user) && !hasAllTasks(user)}
         site={tasks.length === 1 ? tasks[0] : undefined}
         emptyMessage="Nobody can take this on. An admin can invite employees from Team."

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { SelectionAction } from '../../../../components/bulk-actions/selected-tasks';
 import {
   createThemedStyles,
   Icon,
@@ -9,7 +10,6 @@ import {
   Touchable,
   type ChipProps,
 } from '../../../../components/ui';
-import type { SelectionAction } from './selected-tasks';
 
 const ACTIONS: (ChipProps & { action: SelectionAction })[] = [
   { action: 'assign', label: 'Assign', icon: 'person-add-outline', color: 'accent' },

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { ReasonField } from '../../../../components/inputs/ReasonField';
-import { Banner } from '../../../../components/ui';
+import { ReasonField } from '../inputs/ReasonField';
+import { Banner } from '../ui';
 import { BulkActionSheet } from './BulkActionSheet';
 import {
   formatActionLabel,

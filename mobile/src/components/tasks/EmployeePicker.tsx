@@ -2,17 +2,17 @@ import type { Point } from '@waypost/domain/geo';
 import type { TeamMember } from '@waypost/domain/user';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { describeError } from '../../../api/describe-error';
-import { EmployeeOption, rankByDistance } from '../../../components/tasks/EmployeeOption';
-import { Banner, Column, SearchField, Skeleton, Text } from '../../../components/ui';
-import { matchesSearch } from '../../../format/search';
-import { useNow } from '../../../hooks/use-now';
-import { useListUsersQuery } from '../../../store/users-api';
+import { describeError } from '../../api/describe-error';
+import { matchesSearch } from '../../format/search';
+import { useNow } from '../../hooks/use-now';
+import { useListUsersQuery } from '../../store/users-api';
+import { Banner, Column, SearchField, Skeleton, Text } from '../ui';
+import { EmployeeOption, rankByDistance } from './EmployeeOption';
 
 const MIN_SEARCHABLE_COUNT = 8;
 const MAX_VISIBLE_COUNT = 40;
 
-interface EmployeeOptionsProps {
+interface EmployeePickerProps {
   /** Orders the list by distance from this point. */
   site?: Point;
   isListed: (user: TeamMember) => boolean;
@@ -22,13 +22,13 @@ interface EmployeeOptionsProps {
 }
 
 /** A sheet's list of employees to choose one from. */
-export function EmployeeOptions({
+export function EmployeePicker({
   site,
   isListed,
   emptyMessage,
   selectedId,
   onSelect,
-}: EmployeeOptionsProps): ReactNode {
+}: EmployeePickerProps): ReactNode {
   const { data: users, error, refetch } = useListUsersQuery();
   const now = useNow();
   const [searchText, setSearchText] = useState('');

@@ -1,8 +1,8 @@
 import type { Task } from '@waypost/domain/task';
 import type { TaskFilters, TaskListResponse, TaskSort } from '@waypost/domain/task-list';
 import { useMemo, useState } from 'react';
-import { useAppDispatch } from '../../../store/hooks';
-import { evictLaterPages, useListTaskPagesInfiniteQuery } from '../../../store/task-list-api';
+import { useAppDispatch } from '../store/hooks';
+import { evictLaterPages, useListTaskPagesInfiniteQuery } from '../store/task-list-api';
 
 export interface TaskPages {
   /** The previous query's tasks stay while a new one loads. Undefined when there is nothing to show yet. */

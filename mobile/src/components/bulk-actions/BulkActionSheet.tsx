@@ -2,19 +2,11 @@ import type { SkippedTask } from '@waypost/domain/bulk-actions';
 import { formatTaskLabel } from '@waypost/domain/task-labels';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  Banner,
-  Button,
-  ListRow,
-  playHaptic,
-  Sheet,
-  useOverlay,
-  type SheetProps,
-} from '../../../../components/ui';
-import { formatCount } from '../../../../format/text';
-import { useAsyncAction } from '../../../../hooks/use-async-action';
-import { useClientId } from '../../../../hooks/use-client-id';
-import { useApplyBulkActionMutation, type BulkAction } from '../../../../store/bulk-actions-api';
+import { formatCount } from '../../format/text';
+import { useAsyncAction } from '../../hooks/use-async-action';
+import { useClientId } from '../../hooks/use-client-id';
+import { useApplyBulkActionMutation, type BulkAction } from '../../store/bulk-actions-api';
+import { Banner, Button, ListRow, playHaptic, Sheet, useOverlay, type SheetProps } from '../ui';
 
 const MAX_LISTED_TASK_COUNT = 50;
 

@@ -5,8 +5,10 @@ import type { TaskFilters, TaskSort } from '@waypost/domain/task-list';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeError } from '../../api/describe-error';
-import { STATUS_APPEARANCES } from '../../components/tasks/task-appearance';
-import { StatusChip } from '../../components/tasks/TaskChips';
+import { useFormatter } from '../../hooks/use-formatter';
+import { useNow } from '../../hooks/use-now';
+import { useTaskPages, type TaskPages } from '../../hooks/use-task-pages';
+import { useListUsersQuery } from '../../store/users-api';
 import {
   Banner,
   Column,
@@ -19,11 +21,9 @@ import {
   spacing,
   Text,
   TouchableCard,
-} from '../../components/ui';
-import { useFormatter } from '../../hooks/use-formatter';
-import { useNow } from '../../hooks/use-now';
-import { useListUsersQuery } from '../../store/users-api';
-import { useTaskPages, type TaskPages } from './board/use-task-pages';
+} from '../ui';
+import { STATUS_APPEARANCES } from './task-appearance';
+import { StatusChip } from './TaskChips';
 
 interface VisitCardProps {
   task: Task;

@@ -1,6 +1,6 @@
 import type { TaskVersion } from '@waypost/domain/bulk-actions';
 import type { Task } from '@waypost/domain/task';
-import { formatCount } from '../../../../format/text';
+import { formatCount } from '../../format/text';
 import type { BulkSheetCallbacks } from './BulkActionSheet';
 
 export type SelectionAction = 'assign' | 'reschedule' | 'cancel';

@@ -1,10 +1,10 @@
 import { isAssignable, type User } from '@waypost/domain/user';
 import { useState, type ReactNode } from 'react';
-import { Banner, Column, SegmentedControl, Sheet, Text } from '../../../../components/ui';
-import { getFirstName } from '../../../../format/text';
-import { useFormatter } from '../../../../hooks/use-formatter';
-import { useNow } from '../../../../hooks/use-now';
-import { EmployeeOptions } from '../EmployeeOptions';
+import { getFirstName } from '../../format/text';
+import { useFormatter } from '../../hooks/use-formatter';
+import { useNow } from '../../hooks/use-now';
+import { EmployeePicker } from '../tasks/EmployeePicker';
+import { Banner, Column, SegmentedControl, Sheet, Text } from '../ui';
 import { BulkActionSheet, type BulkSheetCallbacks } from './BulkActionSheet';
 
 const SCOPE_OPTIONS = [
@@ -54,7 +54,7 @@ export function NewAssigneeSheet({
       />
       <Column gap="xs">
         <Text variant="overline">Who takes over?</Text>
-        <EmployeeOptions
+        <EmployeePicker
           isListed={(user) => isAssignable(user) && user.id !== previousAssignee.id}
           emptyMessage="There is no other active employee. An admin can invite one from Team."
           selectedId={assignee?.id}
@@ -72,7 +72,7 @@ export function TransferSheet(callbacks: BulkSheetCallbacks): ReactNode {
   if (previousAssignee) return <NewAssigneeSheet previousAssignee={previousAssignee} {...callbacks} />;
   return (
     <Sheet title="Move an employee’s tasks" subtitle="Who can’t do their tasks?" onClose={callbacks.onClose}>
-      <EmployeeOptions
+      <EmployeePicker
         isListed={(user) => user.openTaskCount > 0}
         emptyMessage="Nobody has open tasks."
         onSelect={setPreviousAssignee}

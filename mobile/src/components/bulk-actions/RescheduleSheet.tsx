@@ -1,10 +1,10 @@
 import { isReplacedByRescheduling } from '@waypost/domain/bulk-actions';
 import { addDays } from '@waypost/domain/time';
 import { useState, type ReactNode } from 'react';
-import { DateTimeField } from '../../../../components/inputs/DateTimeField';
-import { Banner, SegmentedControl } from '../../../../components/ui';
-import { useFormatter } from '../../../../hooks/use-formatter';
-import { useNow } from '../../../../hooks/use-now';
+import { useFormatter } from '../../hooks/use-formatter';
+import { useNow } from '../../hooks/use-now';
+import { DateTimeField } from '../inputs/DateTimeField';
+import { Banner, SegmentedControl } from '../ui';
 import { BulkActionSheet } from './BulkActionSheet';
 import {
   formatActionLabel,
