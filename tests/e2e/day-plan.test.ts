@@ -13,7 +13,7 @@ import {
   chooseExactAddress,
   getRadio,
   importTestAddress,
-  listTasks,
+  fetchTasks,
   openNewTask,
   saveTask,
 } from '../support/browser/editor-page';
@@ -42,7 +42,7 @@ async function openSetupForMaya(openApp, team) {
   return page;
 }
 
-async function openPlanForEveryone(openApp, team) {
+async function openPlanForAllEmployees(openApp, team) {
   const page = await openApp(team.dispatcher);
   await openPlanSetup(page, PLAN_DATE);
   await planRoutes(page);
@@ -87,7 +87,7 @@ test('assigns a moved task to the chosen employee', async ({ team, openApp }) =>
   await createPlannableTask(team, { title: 'Change filter', status: 'assigned' });
   await createPlannableTask({ ...team, employee: team.otherEmployee }, { status: 'assigned', ...OTHER_SITE });
   const task = await createPlannableTask(team, { title: 'Fix boiler' });
-  const page = await openPlanForEveryone(openApp, team);
+  const page = await openPlanForAllEmployees(openApp, team);
   await getRouteCard(page, team.employee).click();
   await chooseStopAction(page, 'Fix boiler', 'Move to another employee');
   await getButton(getSheet(page), /^Diego Ramos/).click();
@@ -97,7 +97,7 @@ test('assigns a moved task to the chosen employee', async ({ team, openApp }) =>
 
 test('does not offer a task to the employee who declined it', async ({ team, openApp }) => {
   await createPlannableTask(team, { title: 'Fix boiler', status: 'declined' });
-  const page = await openPlanForEveryone(openApp, team);
+  const page = await openPlanForAllEmployees(openApp, team);
   await getRouteCard(page, team.otherEmployee).click();
   await chooseStopAction(page, 'Fix boiler', 'Move to another employee');
   await expect(getButton(page, 'Maya Okafor, Declined this task')).toBeDisabled();
@@ -137,7 +137,7 @@ test('explains a task that cannot be reached on foot from the start point', asyn
 
 test('reports a task that changed after the preview', async ({ team, openApp }) => {
   const { boilerTask } = await createOrderedTasks(team);
-  const page = await openPlanForEveryone(openApp, team);
+  const page = await openPlanForAllEmployees(openApp, team);
   await requireSuccess(patchTask(team.admin, boilerTask, { priority: 'urgent' }));
   await applyPlan(page);
   await expect(getButton(page, 'Fix boiler, Someone changed it while you were planning.')).toBeVisible();
@@ -145,7 +145,7 @@ test('reports a task that changed after the preview', async ({ team, openApp }) 
 
 test('asks before an unapplied plan is left', async ({ team, openApp }) => {
   await createPlannableTask(team);
-  const page = await openPlanForEveryone(openApp, team);
+  const page = await openPlanForAllEmployees(openApp, team);
   await getButton(page, 'Back').click();
   await expect(getDialog(page)).toContainText('Discard this plan?');
 });
@@ -163,11 +163,11 @@ test('starts with the travel mode of the previous plan', async ({ team, openApp 
 
 test('a task added after planning starts on the date that the Board shows', async ({ team, openApp }) => {
   const { address } = await createPlannableTask(team);
-  const page = await openPlanForEveryone(openApp, team);
+  const page = await openPlanForAllEmployees(openApp, team);
   await applyPlan(page);
   await getButton(page, 'Show on the Board').click();
   await openNewTask(page, 'Fix boiler');
   await chooseExactAddress(page, address);
   await saveTask(page);
-  expect((await listTasks(team)).at(-1).windowStart).toBe(getPlanTime('09:00'));
+  expect((await fetchTasks(team)).at(-1).windowStart).toBe(getPlanTime('09:00'));
 });

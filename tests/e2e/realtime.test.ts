@@ -5,7 +5,7 @@ import {
   chooseExactAddress,
   getRadio,
   importTestAddress,
-  listTasks,
+  fetchTasks,
   openNewTask,
   saveTask,
 } from '../support/browser/editor-page';
@@ -64,7 +64,7 @@ test('acceptance check 2: a new high-priority task is pushed and tops the list',
     expect(newTaskBox.y).toBeLessThan(earlierTaskBox.y);
   }).toPass({ timeout: 20_000 });
   await expect(getText(page, 'Service freezer')).toBeInViewport();
-  const [, task] = await listTasks(team);
+  const [, task] = await fetchTasks(team);
   await expect
     .poll(() => server.pushSender.pushes)
     .toContainEqual(

@@ -5,7 +5,7 @@ import {
   chooseExactAddress,
   getRadio,
   importTestAddress,
-  listTasks,
+  fetchTasks,
   openBoardTool,
   openNewTask,
   saveTask,
@@ -37,7 +37,7 @@ async function openSecondVisitAction(openApp, team, actionName) {
 }
 
 async function fetchTaskValues(team, fieldName) {
-  return (await listTasks(team)).map((task) => task[fieldName]);
+  return (await fetchTasks(team)).map((task) => task[fieldName]);
 }
 
 test('a task that repeats weekly becomes a task for each week of the next 14 days', async ({

@@ -3,7 +3,7 @@ import { test } from '../support/browser/browser-test';
 import {
   chooseExactAddress,
   importTestAddress,
-  listTasks,
+  fetchTasks,
   openBoardTool,
   openNewTask,
   saveTask,
@@ -49,7 +49,7 @@ test('a saved site fills in a task, and adds its access notes to the typed comme
     team.dispatcher,
   );
   await saveTask(await openNewTaskAtSite(openApp, team));
-  expect(await listTasks(team)).toMatchObject([
+  expect(await fetchTasks(team)).toMatchObject([
     {
       siteId: id,
       clientName,
@@ -74,7 +74,7 @@ test('another address takes the site and its access notes off the task', async (
   await searchAddress(page, '1420 p st nw');
   await getButton(page, /^1420 P Street.*Exact match$/).click();
   await saveTask(page);
-  expect(await listTasks(team)).toMatchObject([{ siteId: null, comments: 'Bring a ladder' }]);
+  expect(await fetchTasks(team)).toMatchObject([{ siteId: null, comments: 'Bring a ladder' }]);
 });
 
 test('saves a site from the Task Editor and links the task to it', async ({ server, team, openApp }) => {
@@ -86,7 +86,7 @@ test('saves a site from the Task Editor and links the task to it', async ({ serv
   await getButton(page, 'Save as a site').click();
   await getButton(page, 'Save site').click();
   await saveTask(page);
-  const [task] = await listTasks(team);
+  const [task] = await fetchTasks(team);
   expect((await team.dispatcher.api.get('/sites')).body.sites).toMatchObject([
     { id: task.siteId, clientName: 'Dupont Clinic' },
   ]);

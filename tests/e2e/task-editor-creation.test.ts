@@ -6,7 +6,7 @@ import {
   chooseExactAddress,
   getRadio,
   importTestAddress,
-  listTasks,
+  fetchTasks,
   openNewTask,
   saveTask,
   searchAddress,
@@ -37,7 +37,7 @@ const test = browserTest.extend({
 
 async function saveAndFetchTask(page, team) {
   await saveTask(page);
-  return (await listTasks(team))[0];
+  return (await fetchTasks(team))[0];
 }
 
 test('saves every field', async ({ team, openEditor }) => {
@@ -182,7 +182,7 @@ test('creates one task when Save is repeated after a lost response', async ({ se
   await getButton(page, 'Save').click();
   await expect(getText(page, /^Not saved\. Can't reach Waypost/)).toBeVisible();
   await saveTask(page);
-  expect(await listTasks(team)).toMatchObject([{ title: 'Fix the boiler' }]);
+  expect(await fetchTasks(team)).toMatchObject([{ title: 'Fix the boiler' }]);
 });
 
 test('asks before discarding typed input', async ({ openEditor }) => {

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { requireSuccess } from '../support/api-client';
 import { test } from '../support/browser/browser-test';
-import { getRadio, listTasks, openTaskAction, saveTask } from '../support/browser/editor-page';
+import { getRadio, fetchTasks, openTaskAction, saveTask } from '../support/browser/editor-page';
 import { getButton, getDialog, getInput, getText } from '../support/browser/preview-page';
 import { createTestTemplate } from '../support/test-forms';
 import { createTestTask, patchTask, postStatus } from '../support/test-tasks';
@@ -60,7 +60,7 @@ test('when two dispatchers save at once, the second sees the change and both edi
   await getButton(page, 'Save').click();
   await expect(getButton(page, /^Alex Kim changed this task Priority: Normal → Urgent/)).toBeVisible();
   await saveTask(page);
-  expect(await listTasks(team)).toMatchObject([{ priority: 'urgent', comments: 'Ring twice' }]);
+  expect(await fetchTasks(team)).toMatchObject([{ priority: 'urgent', comments: 'Ring twice' }]);
 });
 
 test('saves the input as a new task when the task is cancelled meanwhile', async ({ team, openApp }) => {
@@ -69,7 +69,7 @@ test('saves the input as a new task when the task is cancelled meanwhile', async
   await getInput(page, 'Comments').fill('Ring twice');
   await requireSuccess(postStatus(team.admin, task, 'cancelled'));
   await saveTask(page, 'Save as a new task');
-  expect(await listTasks(team)).toMatchObject([
+  expect(await fetchTasks(team)).toMatchObject([
     { status: 'cancelled' },
     { status: 'assigned', comments: 'Ring twice' },
   ]);
@@ -81,7 +81,7 @@ test('offers a replacement when accepted work gets another assignee', async ({ t
   await getRadio(page, 'Diego Ramos').click();
   await getButton(page, 'Save').click();
   await saveTask(page, 'Replace task');
-  expect(await listTasks(team)).toMatchObject([
+  expect(await fetchTasks(team)).toMatchObject([
     { status: 'cancelled' },
     { replacesTaskId: task.id, assigneeId: team.otherEmployee.id },
   ]);
@@ -97,7 +97,7 @@ test('returns to the Board after saving a duplicate', async ({ team, openApp }) 
 test('duplicates a completed task without its reference', async ({ team, openApp }) => {
   const task = await createTestTask(team, { status: 'completed', reference: 'WO-17' });
   await saveTask(await openEditor(openApp, team, task, 'Duplicate'));
-  expect((await listTasks(team))[1]).toMatchObject({
+  expect((await fetchTasks(team))[1]).toMatchObject({
     title: task.title,
     status: 'assigned',
     reference: null,

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import iconv from 'iconv-lite';
 import { test } from '../support/browser/browser-test';
-import { getRadio, importTestAddress, listTasks, setPinOnMap } from '../support/browser/editor-page';
+import { getRadio, importTestAddress, fetchTasks, setPinOnMap } from '../support/browser/editor-page';
 import {
   chooseImportFile,
   interceptImportRequest,
@@ -64,7 +64,7 @@ test('imports a file with unknown headers once its columns are matched', async (
   await matchColumn(page, 'When', 'Date');
   await getButton(page, 'Apply').click();
   await commitImport(page);
-  expect(await listTasks(team)).toMatchObject([{ title: 'Fix fan', ...TEST_SITE }]);
+  expect(await fetchTasks(team)).toMatchObject([{ title: 'Fix fan', ...TEST_SITE }]);
 });
 
 test('asks whether the day or the month comes first', async ({ team, openApp }) => {
@@ -72,7 +72,7 @@ test('asks whether the day or the month comes first', async ({ team, openApp }) 
   await getRadio(page, 'May 4, 2031').click();
   await getButton(page, 'Continue').click();
   await commitImport(page);
-  expect(await listTasks(team)).toMatchObject([{ windowStart: '2031-05-04T13:00:00.000Z' }]);
+  expect(await fetchTasks(team)).toMatchObject([{ windowStart: '2031-05-04T13:00:00.000Z' }]);
 });
 
 test('reads the file again in the chosen alphabet', async ({ team, openApp }) => {
@@ -92,7 +92,7 @@ test('one pin fixes every row with the same unknown address', async ({ team, ope
   await getButton(page, 'Set the pin for row 2').click();
   await setPinOnMap(page);
   await commitImport(page);
-  expect(await listTasks(team)).toHaveLength(3);
+  expect(await fetchTasks(team)).toHaveLength(3);
 });
 
 test('the problems filter finds a bad row among thousands', async ({ team, openApp }) => {

@@ -58,7 +58,7 @@ export async function saveTask(page, buttonName: string | RegExp = 'Save') {
 }
 
 /** In the order of their creation. */
-export async function listTasks({ admin }) {
+export async function fetchTasks({ admin }) {
   const { tasks } = await requireSuccess(admin.api.get('/tasks'));
   return tasks.sort((first, second) => first.number - second.number);
 }

@@ -33,7 +33,7 @@ function describeTiming({ status, windowStart, windowEnd, checkedInAt }: Task, n
   return untilEndMs > 0 ? `ends in ${formatDuration(untilEndMs)}` : `${formatDuration(-untilEndMs)} late`;
 }
 
-function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
+function DetailLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <Row align="flex-start">
       <Icon name={icon} size={17} />
@@ -63,14 +63,14 @@ export function TaskSummary({ task }: { task: Task }): ReactNode {
       >
         {task.title}
       </Text>
-      <Fact icon="time-outline" text={schedule} />
+      <DetailLine icon="time-outline" text={schedule} />
       {task.plannedArrival ? (
-        <Fact
+        <DetailLine
           icon="flag-outline"
           text={`Planned arrival ${formatter.formatTimeInWindow(task.plannedArrival, task.windowStart)}`}
         />
       ) : null}
-      {task.reference ? <Fact icon="pricetag-outline" text={`Reference ${task.reference}`} /> : null}
+      {task.reference ? <DetailLine icon="pricetag-outline" text={`Reference ${task.reference}`} /> : null}
     </Column>
   );
 }
