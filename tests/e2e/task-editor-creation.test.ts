@@ -13,11 +13,11 @@ import {
   setPinOnMap,
 } from '../support/browser/editor-page';
 import {
+  closeSheet,
   confirmPickerValue,
   getButton,
   getDialog,
   getInput,
-  getSheet,
   getText,
 } from '../support/browser/preview-page';
 import { createTestTemplate } from '../support/test-forms';
@@ -117,7 +117,7 @@ test('does not put an edited address text on the previous pin', async ({ openEdi
   const page = await openEditor();
   await chooseExactAddress(page);
   await searchAddress(page, '77 Somewhere Else');
-  await getButton(getSheet(page), 'Close').last().click();
+  await closeSheet(page);
   await getButton(getDialog(page), 'Discard').click();
   await expect(getButton(page, /^Address: 1420 P Street/)).toBeVisible();
 });

@@ -7,15 +7,12 @@ import {
   getInput,
   getSheet,
   getText,
+  scrollToTop,
   updateDeviceSettings,
 } from '../support/browser/preview-page';
 import { captureScreen, test } from '../support/browser/screenshot-test';
 import { createEmptyTestCompany } from '../support/test-company';
 import { createTestTask, patchTask } from '../support/test-tasks';
-
-function scrollToTop(locator) {
-  return locator.evaluate((element) => element.scrollIntoView());
-}
 
 test('new task', async ({ demo, openApp }) => {
   const page = await openApp(demo.sam);
