@@ -98,7 +98,7 @@ test('correcting a name keeps a role that was changed meanwhile', async ({ team,
   expect(users).toContainEqual(expect.objectContaining({ displayName: 'Samuel Rivera', role: 'employee' }));
 });
 
-test('an admin who steps down loses the Team tab', async ({ team, openApp }) => {
+test('an admin who demotes themselves loses the Team tab', async ({ team, openApp }) => {
   await team.admin.api.patch(`/users/${team.dispatcher.id}`, { isAdmin: true });
   const page = await openMember(openApp, team.admin, 'Alex Kim');
   await getButton(page, 'Edit').click();

@@ -88,7 +88,7 @@ describe('MapView', () => {
     expect(mockMapHandle.animateCamera.mock.calls).toMatchObject([[{ center: COORDINATE, zoom: 17 }, {}]]);
   });
 
-  test('reports the camera when the map comes to rest', async () => {
+  test('reports the camera when the map becomes idle', async () => {
     const onCameraChange = jest.fn();
     await render(<MapView {...MAP_PROPS} onCameraChange={onCameraChange} />);
     await simulateMapGesture(9);
