@@ -1,6 +1,6 @@
 import type { TeamMember } from '@waypost/domain/user';
 import { useState, type ReactNode } from 'react';
-import { NewAssigneeSheet } from '../../../components/bulk-actions/TransferSheet';
+import { NewAssigneeSheet } from '../../../components/bulk-actions/NewAssigneeSheet';
 import { Banner } from '../../../components/ui';
 import { formatCount } from '../../../format/text';
 
