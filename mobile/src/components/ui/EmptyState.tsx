@@ -1,10 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconTile, type IconName } from './Icon';
 import { Column } from './Layout';
 import { useBottomInset } from './TabBar';
 import { Text } from './Text';
 import { spacing, type ColorName } from './theme/tokens';
+
+/** Below this window height, the full-size icon would push the buttons behind the tab bar. */
+const COMPACT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -22,14 +25,15 @@ export function EmptyState({
   children,
 }: PropsWithChildren<EmptyStateProps>): ReactNode {
   const bottomInset = useBottomInset();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
     <Column
-      gap="xl"
+      gap={isCompact ? 'lg' : 'xl'}
       align="center"
       justify="center"
       style={[styles.container, { paddingBottom: bottomInset + spacing.lg }]}
     >
-      <IconTile isRound name={icon} size={104} color={color} />
+      <IconTile isRound name={icon} size={isCompact ? 72 : 104} color={color} />
       <Column gap="sm">
         <Text role="heading" variant="detailTitle" align="center">
           {title}
@@ -44,6 +48,6 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingHorizontal: 40, paddingTop: spacing.xl },
+  container: { flexGrow: 1, paddingHorizontal: spacing.xxl, paddingTop: spacing.md },
   actions: { minWidth: 220 },
 });

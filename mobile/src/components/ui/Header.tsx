@@ -37,12 +37,12 @@ export function Header({
             variant={titleVariant}
             color="onHeader"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.2}
           >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" color="onHeaderSecondary" numberOfLines={1}>
+            <Text variant="secondary" color="onHeaderSecondary" numberOfLines={2} maxFontSizeMultiplier={1.3}>
               {subtitle}
             </Text>
           ) : null}

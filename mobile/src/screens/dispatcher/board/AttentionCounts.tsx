@@ -47,7 +47,7 @@ export function AttentionCounts({ counts, selectedReason, onSelect }: AttentionC
             <Text variant="detailTitle" color="onHeader" maxFontSizeMultiplier={1.3}>
               {counts?.[reason] ?? '–'}
             </Text>
-            <Text variant="caption" color="onHeaderSecondary" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+            <Text variant="caption" color="onHeaderSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {ATTENTION_LABELS[reason]}
             </Text>
           </Touchable>
@@ -63,7 +63,7 @@ export function AttentionCounts({ counts, selectedReason, onSelect }: AttentionC
               style={[styles.tile, styles.alert, reason === selectedReason && styles.selected]}
             >
               <Icon name="alert-circle" size={16} color="onHeaderSecondary" />
-              <Text variant="secondaryStrong" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+              <Text variant="secondaryStrong" color="onHeader" maxFontSizeMultiplier={1.3}>
                 {label}
               </Text>
             </Touchable>
@@ -78,15 +78,17 @@ const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 70,
+    minWidth: 56,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: 9,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.input,
     borderWidth: 1,
     borderColor: 'transparent',
     backgroundColor: addOpacity(colors.onPrimary, 0.45),
   },
-  alert: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  alert: { flexDirection: 'row', gap: 6 },
   selected: { borderColor: colors.onHeaderSecondary },
 }));
