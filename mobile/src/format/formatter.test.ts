@@ -33,6 +33,15 @@ test('adds the year to a date of another year', () => {
   expect(createFormatter().formatRelativeDate('2026-12-20', NOW)).toBe('Dec 20, 2026');
 });
 
+test.each([
+  ['within one morning', '2027-01-08T16:00:00Z', /^10:00 – 11:00\sAM$/],
+  ['across noon', '2027-01-08T18:00:00Z', /^10:00\sAM – 1:00\sPM$/],
+  ['until the next morning', '2027-01-09T14:00:00Z', /^10:00\sAM – Jan 9, 9:00\sAM$/],
+])('formats a window %s on a 12-hour clock', (_description, windowEnd, expected) => {
+  const window = { windowStart: '2027-01-08T15:00:00Z', windowEnd };
+  expect(createFormatter({ uses24HourClock: false }).formatWindow(window)).toMatch(expected);
+});
+
 test('names the end date of a window that crosses midnight', () => {
   const window = { windowStart: '2027-01-09T03:00:00Z', windowEnd: '2027-01-09T07:00:00Z' };
   expect(createFormatter().formatWindow(window)).toBe('22:00 – Jan 9, 02:00');

@@ -97,9 +97,13 @@ export class Formatter {
     return date === this.getDate(windowStart) ? time : `${this.formatDate(date, 'short')}, ${time}`;
   }
 
-  /** "10:00 – 11:00" */
+  /** "10:00 – 11:00". A day period that both ends share is written once: "10:00 – 11:00 AM". */
   formatWindow({ windowStart, windowEnd }: TimeWindow): string {
-    return `${this.formatTime(windowStart)} – ${this.formatTimeInWindow(windowEnd, windowStart)}`;
+    const startText = this.formatTime(windowStart);
+    const endText = this.formatTimeInWindow(windowEnd, windowStart);
+    const dayPeriod = /\s\D+$/.exec(startText)?.[0] ?? '';
+    const isSamePeriod = this.getDate(windowStart) === this.getDate(windowEnd) && endText.endsWith(dayPeriod);
+    return `${isSamePeriod ? startText.replace(dayPeriod, '') : startText} – ${endText}`;
   }
 
   /** "Today, 10:00 – 11:00" */
