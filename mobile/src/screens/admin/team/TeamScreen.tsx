@@ -76,7 +76,7 @@ export function TeamScreen({ navigation, route }: DispatcherTabProps<'Team'>): R
       {route.params?.isInviting && (
         <MemberFormSheet
           title="Invite someone"
-          subtitle="We e-mail them how to sign in."
+          subtitle="We e-mail them how to sign in"
           submitLabel="Send invitation"
           onSubmit={sendInvitation}
           onClose={() => setIsInviting(false)}

@@ -96,10 +96,10 @@ export function PlanResult({ date, onPlanAgain, onOpenBoard, ...appliedPlan }: P
         />
       )}
       <Footer>
+        <Button label="Show on the Board" onPress={onOpenBoard} />
         {hasSkippedTasks && (
           <Button variant="secondary" label="Plan again" icon="refresh" onPress={onPlanAgain} />
         )}
-        <Button label="Show on the Board" onPress={onOpenBoard} />
       </Footer>
     </Screen>
   );

@@ -6,6 +6,7 @@ import { splitAddress } from '../../../components/tasks/split-address';
 import { PriorityLabel, StatusChip } from '../../../components/tasks/TaskChips';
 import {
   Column,
+  FadeIn,
   Icon,
   IconButton,
   ListCard,
@@ -51,7 +52,9 @@ export function TaskSummary({ task }: { task: Task }): ReactNode {
   return (
     <Column gap="sm">
       <Row gap="md">
-        <StatusChip status={task.status} />
+        <FadeIn key={task.status}>
+          <StatusChip status={task.status} />
+        </FadeIn>
         <PriorityLabel priority={task.priority} />
         <Text variant="secondary" style={styles.number}>
           #{task.number}
