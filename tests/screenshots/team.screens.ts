@@ -41,7 +41,7 @@ test('team of a new company', async ({ server, openApp }) => {
   await captureScreen(page, 'team-offline');
 
   await updateDeviceSettings(page, { isOffline: false });
-  await getText(page, 'It’s just you so far').waitFor();
+  await getText(page, "It's just you so far").waitFor();
   await captureScreen(page, 'team-empty');
 
   await getButton(page, 'Invite someone').click();

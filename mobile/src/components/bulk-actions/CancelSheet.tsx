@@ -22,7 +22,7 @@ export function CancelSheet({ tasks, ...callbacks }: SelectionSheetProps): React
       hasUnsavedInput={reason.trim() !== ''}
       {...callbacks}
     >
-      <Banner severity="warning" message="Assigned employees are told at once. This can’t be undone." />
+      <Banner severity="warning" message="Assigned employees are told at once. This can't be undone." />
       <ReasonField value={reason} onChangeText={setReason} />
     </BulkActionSheet>
   );

@@ -29,7 +29,7 @@ export function NewAssigneeSheet({
 
   return (
     <BulkActionSheet
-      title={`Move ${getFirstName(previousAssignee.displayName)}’s tasks`}
+      title={`Move ${getFirstName(previousAssignee.displayName)}'s tasks`}
       subtitle="Both employees are told"
       action={
         assignee && {

@@ -11,7 +11,7 @@ export function TransferSheet(callbacks: BulkSheetCallbacks): ReactNode {
 
   if (previousAssignee) return <NewAssigneeSheet previousAssignee={previousAssignee} {...callbacks} />;
   return (
-    <Sheet title="Move an employee’s tasks" subtitle="Who can’t do their tasks?" onClose={callbacks.onClose}>
+    <Sheet title="Move an employee's tasks" subtitle="Who can't do their tasks?" onClose={callbacks.onClose}>
       <EmployeePicker
         isListed={(user) => user.openTaskCount > 0}
         emptyMessage="Nobody has open tasks."

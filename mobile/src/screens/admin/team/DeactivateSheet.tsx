@@ -39,7 +39,7 @@ export function DeactivateSheet({ member, onClose }: { member: TeamMember; onClo
       <Column>
         <IconLine
           icon="phone-portrait-outline"
-          text={`${firstName} is signed out, and Waypost’s data is cleared from their phone. Work that it has not sent yet is lost.`}
+          text={`${firstName} is signed out, and Waypost's data is cleared from their phone. Work that it has not sent yet is lost.`}
         />
         <IconLine
           icon="archive-outline"

@@ -64,7 +64,7 @@ export function TeamScreen({ navigation, route }: DispatcherTabProps<'Team'>): R
               ))}
               <EmptyState
                 icon="people-outline"
-                title="It’s just you so far"
+                title="It's just you so far"
                 message="Invite your employees and dispatchers by e-mail."
               >
                 <Button icon="person-add" label="Invite someone" onPress={() => setIsInviting(true)} />

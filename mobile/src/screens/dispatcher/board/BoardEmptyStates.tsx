@@ -57,7 +57,7 @@ export function NoMatchesState({ filterState }: { filterState: BoardFilterState 
 export function LoadErrorState(props: { error: unknown; onRetry: () => void }): ReactNode {
   return (
     <ScrollingArea>
-      <ErrorState title="Couldn’t load the tasks" {...props} />
+      <ErrorState title="Couldn't load the tasks" {...props} />
     </ScrollingArea>
   );
 }

@@ -34,7 +34,7 @@ export function BoardMenu({
       onPress: onSelectTasks,
     },
     {
-      title: 'Move an employee’s tasks',
+      title: "Move an employee's tasks",
       subtitle: 'For a sick day or a breakdown',
       icon: 'swap-horizontal',
       onPress: onTransferTasks,

@@ -6,7 +6,7 @@ import { formatCount, formatDuration } from '../../../format/text';
 
 export const UNASSIGNED_REASON_TEXTS: Record<UnassignedTask['reason'], string> = {
   window_passed: 'Its time window has already ended.',
-  outside_working_hours: 'It doesn’t fit in the working hours.',
+  outside_working_hours: "It doesn't fit in the working hours.",
   declined_by_all: 'Everyone in this plan has declined it.',
   unreachable: 'Nobody can get there in time.',
   task_limit_reached: 'The task limit leaves no room for it.',

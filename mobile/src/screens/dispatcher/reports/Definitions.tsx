@@ -9,8 +9,8 @@ export function Definitions(): ReactNode {
     'Average on site':
       'is the time from that check-in to completion. Work done offline counts from when it was done, not when it was sent.',
     'Replaced tasks': 'were rescheduled or given to someone else, and are not counted as cancelled.',
-    'Failed visits': 'are tasks with a “Can’t complete” report, whatever their status is now.',
-    Dates: `follow the start of each task’s window, in ${useFormatter().formatTimezone()}.`,
+    'Failed visits': "are tasks with a “Can't complete” report, whatever their status is now.",
+    Dates: `follow the start of each task's window, in ${useFormatter().formatTimezone()}.`,
   };
   return (
     <Column gap="sm">

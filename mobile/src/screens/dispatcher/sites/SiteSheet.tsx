@@ -53,7 +53,7 @@ function convertToSiteFields({ location, clientPhone, ...inputs }: SiteInputs): 
 }
 
 const resolveSiteInputs = createResolver<SiteInputs>(({ clientName, location, checkInRadiusM }) => ({
-  clientName: !siteFieldsSchema.shape.clientName.safeParse(clientName).success && 'Enter the client’s name',
+  clientName: !siteFieldsSchema.shape.clientName.safeParse(clientName).success && "Enter the client's name",
   location: location === null && 'Choose an address',
   checkInRadiusM: findRadiusError(checkInRadiusM),
 }));
@@ -95,7 +95,7 @@ export function SiteSheet({ site, initialInputs, onSaved, onClose }: SiteSheetPr
   return (
     <Sheet
       title={site ? 'Edit site' : 'New site'}
-      subtitle={site ? 'Existing tasks and schedules don’t change' : 'Fills in a new task with one tap'}
+      subtitle={site ? "Existing tasks and schedules don't change" : 'Fills in a new task with one tap'}
       hasUnsavedInput={formState.isDirty}
       footer={
         <>

@@ -71,7 +71,7 @@ export function SitesScreen(): ReactNode {
       <EmptyState
         icon="business-outline"
         title="No saved sites"
-        message="Save a regular client’s address, pin and access notes once, and fill in a task with one tap."
+        message="Save a regular client's address, pin and access notes once, and fill in a task with one tap."
       >
         <Button icon="add" label="New site" onPress={openSheet} />
       </EmptyState>
@@ -79,7 +79,7 @@ export function SitesScreen(): ReactNode {
       <EmptyState
         icon="search"
         title="No site matches"
-        message="Try the client’s name, the street or the phone number."
+        message="Try the client's name, the street or the phone number."
       />
     );
   }

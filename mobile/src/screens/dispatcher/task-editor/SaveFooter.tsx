@@ -101,7 +101,7 @@ export function SaveFooter({ form, baseInputs, target }: SaveFooterProps): React
           subtitle={
             offeredScopes.includes('visit')
               ? undefined
-              : 'Visits that don’t fit the new schedule are cancelled.'
+              : "Visits that don't fit the new schedule are cancelled."
           }
           actions={offeredScopes.map((scope) => ({
             ...SCOPE_ACTIONS[scope],

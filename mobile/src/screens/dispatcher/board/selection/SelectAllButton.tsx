@@ -39,7 +39,7 @@ export function SelectAllButton({ filters, onSelect }: SelectAllButtonProps): Re
     async () => {
       const tasks = await fetchSelectableTasks(api, filters);
       onSelect(tasks);
-      if (tasks.length === 0) showToast('Completed and cancelled tasks can’t be changed.', 'info');
+      if (tasks.length === 0) showToast("Completed and cancelled tasks can't be changed.", 'info');
       if (tasks.length >= MAX_BULK_TASK_COUNT)
         showToast(`You can change ${MAX_BULK_TASK_COUNT} tasks at a time.`, 'info');
     },

@@ -13,7 +13,7 @@ import { useDisplayRoutes, type DisplayRoute } from './use-display-routes';
 const DISCARD_PLAN_DIALOG = {
   ...DISCARD_INPUT_DIALOG,
   title: 'Discard this plan?',
-  message: 'It hasn’t been applied, so every task stays as it is.',
+  message: "It hasn't been applied, so every task stays as it is.",
 };
 
 interface PlanPreviewProps {

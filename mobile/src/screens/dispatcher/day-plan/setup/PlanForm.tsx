@@ -20,7 +20,7 @@ function describePreviewError(error: unknown): string {
   if (errorCode === 'rate_limited') return 'Waypost is busy with other plans. Try again in a moment.';
   // The task count is the only rule that the form cannot check itself.
   if (errorCode === 'validation_failed')
-    return `This day can’t be planned. A plan holds up to ${MAX_DAY_PLAN_TASK_COUNT} tasks.`;
+    return `This day can't be planned. A plan holds up to ${MAX_DAY_PLAN_TASK_COUNT} tasks.`;
   return describeError(error);
 }
 

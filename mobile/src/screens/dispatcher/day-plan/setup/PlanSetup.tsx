@@ -63,7 +63,7 @@ export function PlanSetup({ initialDate, previousInputs, onPlanned }: PlanSetupP
   return (
     <Screen>
       <StackHeader title="Plan the day" subtitle={`Times are in ${formatter.formatTimezone()}`} />
-      <QueryContent query={usersQuery} errorTitle="Couldn’t load the employees">
+      <QueryContent query={usersQuery} errorTitle="Couldn't load the employees">
         {renderForm}
       </QueryContent>
     </Screen>

@@ -12,7 +12,7 @@ interface StartPointFieldProps {
 
 function describeRouteStarts(hasStartPoint: boolean, isToday: boolean): string {
   if (!hasStartPoint)
-    return 'Without one, a route starts at the employee’s recent position, or at its first stop.';
+    return "Without one, a route starts at the employee's recent position, or at its first stop.";
   return isToday ? 'For employees without a recent position.' : 'Every route starts here.';
 }
 
