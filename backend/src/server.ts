@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import type { ServerContext, ServerDependencies } from './context';
 import { createApp } from './http/app';
 import { drainConnections } from './http/drain-connections';
+import { createHttpServer } from './http/http-server';
 import { jobs } from './jobs/jobs';
 import { createJobQueue, startJobWorkers } from './jobs/job-queue';
 import { DayPlanner } from './modules/day-plans/day-planner';
@@ -13,9 +13,6 @@ import { startSocketServer } from './realtime/socket-server';
 
 /** Node's default of 511 drops connections when thousands of phones reconnect at once. */
 const CONNECTION_BACKLOG = 4096;
-
-/** Longer than a proxy's usual 60 s, so that the proxy never reuses a connection while it is being closed. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 interface Server {
   context: ServerContext;
@@ -37,10 +34,7 @@ export async function createServer(
     positionAnnouncer: startPositionAnnouncer(dependencies),
     dayPlanner: new DayPlanner(),
   };
-  const httpServer = http.createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createApp(context, leadingMiddleware),
-  );
+  const httpServer = createHttpServer(createApp(context, leadingMiddleware));
   const jobWorkers = await startJobWorkers(context, jobs);
   const socketServer = await startSocketServer(context, httpServer);
 

@@ -48,6 +48,8 @@ function addRoutes(app: Express, context: ServerContext): void {
 export function createApp(context: ServerContext, leadingMiddleware: RequestHandler[]): Express {
   const app = express();
   app.set('trust proxy', context.config.trustProxy);
+  // No cache stores a response, so hashing each body is wasted. Routes that answer 304 set their own ETag.
+  app.disable('etag');
 
   for (const middleware of leadingMiddleware) app.use(middleware);
   app.use((_request, response, next) => {
