@@ -12,7 +12,7 @@ export const STORE_FIXES_SQL = `
     FROM unnest($4::timestamptz[], $5::float8[], $6::float8[], $7::float8[], $8::float8[]) AS fix (at)
     WHERE fix.at <@ (
       SELECT range_agg(tstzrange(started_at, ends_at, '[]')) FROM shifts
-      WHERE company_id = $1 AND user_id = $2 AND ends_at >= ANY($4)
+      WHERE company_id = $1 AND user_id = $2 AND ends_at >= (SELECT min(at) FROM unnest($4) AS at)
     )
     ON CONFLICT DO NOTHING
     RETURNING at, lat, lng, battery
@@ -28,9 +28,16 @@ export const STORE_FIXES_SQL = `
   SELECT count(*)::int AS "storedCount", EXISTS (SELECT FROM moved_user) AS "isPositionUpdated"
   FROM stored_fixes`;
 
+const FIX_FIELDS = ['at', 'lat', 'lng', 'accuracyM', 'battery'] as const;
+
 interface StoredBatch {
   storedCount: number;
   isPositionUpdated: boolean;
+}
+
+/** JSON's numbers, nulls and quoted timestamps are valid array elements. pg's own encoding takes twice as long. */
+function serializeFieldArray(fixes: LocationFix[], field: keyof LocationFix): string {
+  return `{${JSON.stringify(fixes.map((fix) => fix[field])).slice(1, -1)}}`;
 }
 
 /** Skips duplicates and fixes captured off shift, and updates the user's last position. */
@@ -43,16 +50,7 @@ export async function storeFixes(
   const { rows } = await database.query<StoredBatch>({
     name: 'store_fixes',
     text: STORE_FIXES_SQL,
-    values: [
-      company.id,
-      userId,
-      now,
-      fixes.map((fix) => fix.at),
-      fixes.map((fix) => fix.lat),
-      fixes.map((fix) => fix.lng),
-      fixes.map((fix) => fix.accuracyM),
-      fixes.map((fix) => fix.battery),
-    ],
+    values: [company.id, userId, now, ...FIX_FIELDS.map((field) => serializeFieldArray(fixes, field))],
   });
   // An aggregate without GROUP BY returns exactly one row.
   return rows[0] as StoredBatch;
