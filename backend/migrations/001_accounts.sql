@@ -25,6 +25,7 @@ CREATE TABLE users (
 ) WITH (fillfactor = 50); -- Free space keeps the frequent position updates on the same page.
 CREATE UNIQUE INDEX users_active_email_key ON users (email) WHERE active;
 CREATE INDEX users_company_id_idx ON users (company_id);
+CREATE INDEX users_dispatcher_idx ON users (company_id) WHERE role = 'dispatcher';
 
 -- One row per e-mail address, known or not, so that responses do not reveal which addresses exist.
 CREATE TABLE sign_in_states (
