@@ -8,7 +8,7 @@ import {
   openPlanSetup,
   planRoutes,
 } from '../support/browser/day-plan-page';
-import { getRadio } from '../support/browser/editor-page';
+import { getRadio, openBoardTool } from '../support/browser/editor-page';
 import { getButton, getDialog, getInput, getSheet, getText } from '../support/browser/preview-page';
 import { captureScreen, test } from '../support/browser/screenshot-test';
 import { createTestUser } from '../support/test-company';
@@ -47,20 +47,52 @@ test('set-up', async ({ demo, openApp }) => {
   await captureScreen(page, 'day-plan-empty');
 });
 
+test('set-up without employees', async ({ server, team, openApp }) => {
+  await createPlannableTask(team);
+  for (const { id } of [team.employee, team.otherEmployee]) {
+    await team.admin.api.patch(`/users/${id}`, { active: false });
+  }
+  const page = await openApp(team.admin);
+  await getButton(page, 'More').waitFor();
+  let abortRequests;
+  const abortTrigger = new Promise((resolve) => (abortRequests = resolve));
+  await page.route(`${server.url}/users`, (route) => abortTrigger.then(() => route.abort()));
+  await page.reload();
+  await openBoardTool(page, 'Plan the day');
+  await getText(page, /^Times are in/).waitFor();
+  await captureScreen(page, 'day-plan-loading');
+
+  abortRequests();
+  await getText(page, /load the employees$/).waitFor();
+  await captureScreen(page, 'day-plan-load-error');
+
+  await page.unroute(`${server.url}/users`);
+  await getButton(page, 'Retry').click();
+  await getText(page, 'No employees to plan for').waitFor();
+  await captureScreen(page, 'day-plan-no-employees');
+});
+
 test('preview and apply', async ({ demo, openApp }) => {
   const page = await openApp(demo.sam);
   await openPlanSetup(page);
   await planRoutes(page);
   await captureScreen(page, 'day-plan');
 
-  await getRouteCard(page, demo.maya).click();
-  await captureScreen(page, 'day-plan-route');
-  await getStopCard(page, 'Inspect gas line').click();
+  await getButton(page, /, \d+ new tasks? /)
+    .first()
+    .click();
+  await getButton(page, /^Stop \d+, /)
+    .getByText('New', { exact: true })
+    .first()
+    .click();
   await captureScreen(page, 'day-plan-menu');
   await getButton(page, 'Move to another employee').click();
   await captureScreen(page, 'day-plan-move');
   await getButton(getSheet(page), 'Close').last().click();
 
+  await getButton(page, 'Back to all routes').click();
+  await getRouteCard(page, demo.maya).click();
+  await captureScreen(page, 'day-plan-route');
   await chooseStopAction(page, 'Repair walk-in cooler', 'Visit later');
   await getStopCard(page, 'Repair walk-in cooler').scrollIntoViewIfNeeded();
   await captureScreen(page, 'day-plan-violation');
@@ -105,6 +137,11 @@ test('300 tasks for 25 employees', async ({ server, team, openApp }) => {
   await getButton(page, 'Add to a route').click();
   await captureScreen(page, 'day-plan-large-move');
   await getButton(getSheet(page), 'Close').last().click();
+
+  await page.route('**/day-plans', (route) => route.abort(), { times: 1 });
+  await getButton(page, 'Apply plan').click();
+  await getText(page, /reach Waypost/).waitFor();
+  await captureScreen(page, 'day-plan-apply-error');
 
   await patchTask(team.admin, task, { priority: 'high' });
   await getButton(page, 'Apply plan').click();
