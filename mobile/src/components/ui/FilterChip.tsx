@@ -76,5 +76,5 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
   },
   bar: { flexGrow: 0, flexShrink: 0 },
-  barContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  barContent: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

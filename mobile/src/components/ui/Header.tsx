@@ -36,7 +36,7 @@ export function Header({
             role="heading"
             variant={titleVariant}
             color="onHeader"
-            numberOfLines={1}
+            numberOfLines={titleVariant === 'detailTitle' ? 2 : 1}
             maxFontSizeMultiplier={1.2}
           >
             {title}

@@ -48,4 +48,6 @@ export function SegmentedControl<Value>({
   );
 }
 
-const styles = StyleSheet.create({ segment: { flexGrow: 1, paddingHorizontal: spacing.sm } });
+const styles = StyleSheet.create({
+  segment: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.sm },
+});

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Field, useInputBoxStyles, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
+import { spacing } from './theme/tokens';
 import { Touchable } from './Touchable';
 
 interface SelectFieldProps extends FieldProps {
@@ -32,7 +34,7 @@ export function SelectField({
         style={[boxStyles.box, Boolean(fieldProps.error) && boxStyles.invalid]}
       >
         {icon && <Icon name={icon} />}
-        <Column flex>
+        <Column flex style={styles.value}>
           <Text color={valueText ? 'text' : 'secondaryText'} numberOfLines={2}>
             {text}
           </Text>
@@ -42,3 +44,5 @@ export function SelectField({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ value: { paddingVertical: spacing.sm } });

@@ -88,7 +88,7 @@ export function AddressField({ error, ...sheetProps }: AddressFieldProps): React
           label="Address"
           icon="search"
           valueText={undefined}
-          placeholder={onSelectSite ? 'Find an address or a saved site' : 'Find an address'}
+          placeholder={onSelectSite ? 'Find an address or site' : 'Find an address'}
           hasChevron={false}
           error={error}
           onPress={() => setOpenSheet('address')}

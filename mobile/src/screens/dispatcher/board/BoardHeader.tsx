@@ -88,7 +88,7 @@ export function BoardHeader({
       title="Board"
       subtitle={
         counts?.todayCount
-          ? `${formatCount(counts.todayCount, 'task')} today · ${counts.todayCompletedCount} done`
+          ? `${formatCount(counts.todayCount, 'task')} today · ${counts.todayCompletedCount}\u00a0done`
           : formatter.formatDate(today, 'long')
       }
       actions={

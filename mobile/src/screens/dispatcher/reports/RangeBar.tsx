@@ -8,7 +8,7 @@ import {
   Divider,
   ErrorText,
   FilterChip,
-  Row,
+  FilterChipBar,
   SegmentedControl,
   Sheet,
   spacing,
@@ -74,7 +74,7 @@ export function RangeBar(props: RangeBarProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <Row wrap style={styles.bar}>
+      <FilterChipBar>
         {BAR_PRESETS.map((preset) => (
           <FilterChip
             key={preset}
@@ -92,13 +92,12 @@ export function RangeBar(props: RangeBarProps): ReactNode {
           onPress={() => setIsSheetOpen(true)}
           style={styles.chip}
         />
-      </Row>
+      </FilterChipBar>
       {isSheetOpen && <RangeSheet {...props} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  chip: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  chip: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

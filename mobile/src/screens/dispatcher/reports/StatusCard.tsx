@@ -25,7 +25,7 @@ function CountGrid({ counts, onOpenTasks }: { counts: TaskCount[]; onOpenTasks: 
               {formatter.formatNumber(count)}
             </Text>
           </Row>
-          <Text variant="secondary" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="secondary" maxFontSizeMultiplier={1.2}>
             {label}
           </Text>
         </Touchable>

@@ -38,7 +38,7 @@ export function SeriesSummary({ series, assigneeName, warnings, now }: SeriesSum
         <IconLine
           icon="location-outline"
           text={[series.clientName, series.address].filter(Boolean).join(' · ')}
-          numberOfLines={1}
+          numberOfLines={2}
         />
         {assigneeName ? <IconLine icon="person-outline" text={assigneeName} numberOfLines={1} /> : null}
       </Column>

@@ -97,7 +97,7 @@ export function TaskFieldList({ form, target }: TaskFieldListProps): ReactNode {
         control={control}
         name="clientPhone"
         label="Phone"
-        placeholder="The number to call on the way"
+        placeholder="The number to call"
         inputMode="tel"
         maxLength={MAX_PHONE_LENGTH}
       />

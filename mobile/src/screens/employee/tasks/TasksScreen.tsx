@@ -109,4 +109,5 @@ export function TasksScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ emptyContent: { paddingTop: 0 } });
+// EmptyState adds the bottom inset itself.
+const styles = StyleSheet.create({ emptyContent: { paddingTop: 0, paddingBottom: 0 } });

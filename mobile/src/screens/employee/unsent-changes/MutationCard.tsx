@@ -106,7 +106,7 @@ export const MutationCard = memo(function MutationCard({
             <Text variant="bodyStrong">{label}</Text>
             <DeliveryChip mutation={mutation} />
           </Row>
-          <Text variant="secondary" numberOfLines={1}>
+          <Text variant="secondary" numberOfLines={2}>
             {formatter.formatDateTime(mutation.at, now)} ·{' '}
             {mutation.type === 'message' ? 'Chat' : mutation.taskLabel}
           </Text>
