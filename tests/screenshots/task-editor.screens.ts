@@ -65,7 +65,7 @@ test('new task in an empty company without a map', async ({ server, openApp }) =
 
   await getInput(page, 'Title').fill('Ежеквартальное техническое обслуживание холодильных камер склада');
   await searchAddress(page, 'Промзона Северная, склад №4, ворота Б, вход со стороны путей');
-  await getText(page, /^We don’t know this address yet/).waitFor();
+  await getText(page, /^We don't know this address yet/).waitFor();
   await captureScreen(page, 'task-editor-unknown-address');
 
   await getButton(page, /^Set the pin myself/).click();

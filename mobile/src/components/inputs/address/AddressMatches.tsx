@@ -43,7 +43,7 @@ export function AddressMatches({
         <Text color="secondaryText">
           {text === ''
             ? 'Type a number, street and town, or paste coordinates.'
-            : 'We don’t know this address yet. Add its town to open the map there. Once you set a pin, we remember it.'}
+            : "We don't know this address yet. Add its town to open the map there. Once you set a pin, we remember it."}
         </Text>
       )}
       {text === '' && sites.length > 0 && <Text variant="overline">Saved sites</Text>}
