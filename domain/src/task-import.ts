@@ -139,13 +139,19 @@ export type ImportColumn = z.infer<typeof importColumnSchema>;
 const ambiguousDateSchema = z.object({ text: z.string(), dates: z.record(dateOrderSchema, z.string()) });
 export type AmbiguousDate = z.infer<typeof ambiguousDateSchema>;
 
+const encodingSampleSchema = z.object({ encoding: importEncodingSchema, text: z.string() });
+export type EncodingSample = z.infer<typeof encodingSampleSchema>;
+
 export const importPreviewSchema = z.object({
   rows: z.array(importRowSchema),
   columns: z.array(importColumnSchema),
   /** A date of the file with both readings. Null unless the request must be repeated with dateOrder. */
   ambiguousDate: ambiguousDateSchema.nullable(),
-  /** The encoding of a text file that is neither Unicode nor ASCII, whose detection can be wrong. */
-  legacyEncoding: z.string().nullable(),
+  /**
+   * One word of the file in each possible encoding. The first is the detected one, in which `rows` were read.
+   * Null unless the user must choose the encoding.
+   */
+  encodingSamples: z.array(encodingSampleSchema).nullable(),
   /** The sheet that was read, and all sheets with content. A text file has none. */
   sheetName: z.string().nullable(),
   sheetNames: z.array(z.string()),

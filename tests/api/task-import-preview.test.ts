@@ -77,6 +77,7 @@ describe('errors', () => {
   test.for([
     ['Title', ''],
     ['Title', '#REF!'],
+    ['Client', '#N/A'],
     ['Date', ''],
     ['Date', '########'],
     ['Date', '31/02/2031'],

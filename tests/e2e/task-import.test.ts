@@ -75,15 +75,16 @@ test('asks whether the day or the month comes first', async ({ team, openApp }) 
   expect(await fetchTasks(team)).toMatchObject([{ windowStart: '2031-05-04T13:00:00.000Z' }]);
 });
 
-test('reads the file again in the chosen alphabet', async ({ team, openApp }) => {
+test('asks for the encoding of a file in a Windows code page', async ({ team, openApp }) => {
   const page = await previewFile(
     openApp,
     team,
     iconv.encode(buildImportCsv([{ Title: 'Котёл', Client: '' }]), 'windows-1251'),
   );
-  await getButton(page, /Row 2 reads “Êîò¸ë”/).click();
-  await getRadio(page, 'Cyrillic').click();
-  await expect(getText(page, 'Котёл')).toBeVisible();
+  await getRadio(page, 'Котёл').click();
+  await getButton(page, 'Continue').click();
+  await commitImport(page);
+  expect(await fetchTasks(team)).toMatchObject([{ title: 'Котёл' }]);
 });
 
 test('one pin fixes every row with the same unknown address', async ({ team, openApp }) => {

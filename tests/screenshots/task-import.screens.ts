@@ -58,8 +58,16 @@ test('task import: choosing a file', async ({ team, openApp }) => {
 
 test('task import: questions', async ({ team, openApp }) => {
   const page = await openImportScreen(openApp, team.dispatcher);
-  const content = buildImportCsv([{ Date: '04/05/2021', Zone: 'North' }]).replace('Title', 'Work to do');
-  await chooseImportFile(page, iconv.encode(content, 'windows-1252'));
+  const content = buildImportCsv([{ Date: '04/05/2021', Client: 'Anna Wałęsa', Zone: 'North' }]).replace(
+    'Title',
+    'Work to do',
+  );
+  await chooseImportFile(page, iconv.encode(content, 'windows-1250'));
+  await getButton(page, 'Choose a spelling').waitFor();
+  await captureScreen(page, 'import-encoding');
+  await getRadio(page, 'Central European').click();
+  await getButton(page, 'Continue').click();
+
   await getButton(page, 'Match columns').waitFor();
   await captureScreen(page, 'import-columns-missing');
   await getButton(page, 'Match columns').click();

@@ -25,7 +25,7 @@ function throwWorkerError(error: NodeJS.ErrnoException): never {
   throw isOverLimit ? createContentSizeError() : error;
 }
 
-/** Parses in a thread with limited time and memory: a workbook of 2 KB can describe billions of cells. */
+/** Parses in a thread with limited time and memory: a small workbook can unpack to millions of cells. */
 export async function parseFileInWorker(input: ParseInput): Promise<ImportPreview> {
   if (workerPool.queueSize >= MAX_QUEUE_SIZE) {
     throw new ApiError('rate_limited', `Import queue is at its limit of ${MAX_QUEUE_SIZE} requests`, {

@@ -1,13 +1,15 @@
-import { isAscii } from 'node:buffer';
 import { MAX_IMPORT_ROW_COUNT, MAX_IMPORT_SIZE_BYTES } from '@waypost/domain/limits';
-import { importEncodingSchema, type ImportEncoding } from '@waypost/domain/task-import';
+import { importEncodingSchema, type EncodingSample, type ImportEncoding } from '@waypost/domain/task-import';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import { createFileError, createRowLimitError, createUnreadableFileError } from '../file-errors';
+import { buildEncodingSamples } from './encoding-samples';
 import { buildSheetRow, findHeader, HEADER_SEARCH_ROW_COUNT, type SheetRow } from './table';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
+/** The same bytes are valid in several of these, so their detection is only a guess. */
+const CODE_PAGES = importEncodingSchema.exclude(['utf-8']).options;
 const DETECTION_OPTIONS = {
   // The first accented letter can be in the last row.
   maxBytes: MAX_IMPORT_SIZE_BYTES,
@@ -58,15 +60,16 @@ function findDelimiter(text: string): string {
 export function readCsv(
   content: Buffer,
   selectedEncoding?: ImportEncoding,
-): { rows: SheetRow[]; legacyEncoding: string | null } {
+): { rows: SheetRow[]; encodingSamples: EncodingSample[] | null } {
   const encoding =
     selectedEncoding ?? chardet.detect(buildDetectionSample(content), DETECTION_OPTIONS).encoding;
   if (encoding === null) throw createUnreadableFileError();
   const text = iconv.decode(content, encoding);
 
-  const legacyEncoding = isAscii(content) || /^utf/i.test(encoding) ? null : encoding.toLowerCase();
+  const codePage = CODE_PAGES.find((name) => name === encoding.toLowerCase());
+  const encodingSamples = codePage && !selectedEncoding ? buildEncodingSamples(content, codePage) : null;
   try {
-    return { rows: parseRows(text, { delimiter: findDelimiter(text) }), legacyEncoding };
+    return { rows: parseRows(text, { delimiter: findDelimiter(text) }), encodingSamples };
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const rowNumber = Number(error.records) + Number(error.empty_lines) + 1;

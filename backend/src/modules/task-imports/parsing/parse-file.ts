@@ -31,7 +31,7 @@ export interface ParseInput {
 
 export type ParseResult = { preview: ImportPreview } | { error: ErrorBody };
 
-type FileSheet = { rows: SheetRow[] } & Pick<ImportPreview, 'legacyEncoding' | 'sheetName' | 'sheetNames'>;
+type FileSheet = { rows: SheetRow[] } & Pick<ImportPreview, 'encodingSamples' | 'sheetName' | 'sheetNames'>;
 
 /** Goes by the content, since phones report unreliable names and types. */
 async function readSheet(content: Buffer, { encoding, sheetName }: ImportOptions): Promise<FileSheet> {
@@ -41,7 +41,7 @@ async function readSheet(content: Buffer, { encoding, sheetName }: ImportOptions
   if (!sheet) throw createValidationError('sheetName', 'must name a sheet with content');
   return {
     rows: sheet.rows,
-    legacyEncoding: null,
+    encodingSamples: null,
     sheetName: sheet.name,
     sheetNames: sheets.map(({ name }) => name),
   };

@@ -4,9 +4,10 @@ import type { SheetRow, Table } from './table';
 import { buildExcerpt } from './text';
 
 /** What people and exports write in a cell that has no value. */
-const PLACEHOLDER_PATTERN = /^(?:\p{Dash}+|#?[Nn]\/[Aa]|NA|NULL|null|NaN|nan|None|\\N)$/u;
+const PLACEHOLDER_PATTERN = /^(?:\p{Dash}+|[Nn]\/[Aa]|NA|NULL|null|NaN|nan|None|\\N)$/u;
 /** What a spreadsheet saves for a formula that failed, or for a value that does not fit its column. */
-const SPREADSHEET_ERROR_PATTERN = /^#(?:REF!|VALUE!|DIV\/0!|NUM!|NULL!|SPILL!|ERROR!|NAME\?|#{3,})$/;
+const SPREADSHEET_ERROR_PATTERN =
+  /^#(?:N\/A|REF!|VALUE!|DIV\/0!|NUM!|NULL!|SPILL!|CALC!|ERROR!|NAME\?|#{3,})$/;
 /** Exports write ="0123" so that a spreadsheet keeps the value as text. */
 const TEXT_FORMULA_PATTERN = /^="(.*)"$/;
 

@@ -20,16 +20,6 @@ function describeIgnoredColumns(columns: ImportColumn[]): string {
     : `Not imported: ${columns.map(({ name }) => `“${name}”`).join(', ')}.`;
 }
 
-/** Quotes the first word that depends on the encoding, which can be far down the list. */
-function buildEncodingQuestion(rows: ImportRow[]): string {
-  for (const { rowNumber, task } of rows) {
-    const words = [task.title, task.clientName, task.address, task.comments].join(' ').split(/\s/);
-    const word = words.find((candidate) => /[^!-~]/.test(candidate));
-    if (word) return `Row ${rowNumber} reads “${word}”. Do any letters look wrong?`;
-  }
-  return 'This file doesn’t name its alphabet. Do any letters look wrong?';
-}
-
 /** Points out what can be wrong although no row has an error. */
 export function FileNotices({
   preview,
@@ -56,12 +46,6 @@ export function FileNotices({
       message: describeIgnoredColumns(ignoredColumns),
       actionLabel: 'Match',
       onPress: onMatchColumns,
-    },
-    preview.legacyEncoding !== null && {
-      severity: 'info',
-      message: buildEncodingQuestion(preview.rows),
-      actionLabel: 'Change',
-      onPress: onOpenSettings,
     },
   ];
   return notices

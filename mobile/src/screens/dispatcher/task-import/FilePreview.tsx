@@ -3,6 +3,7 @@ import type { ImportPreview } from '@waypost/domain/task-import';
 import { useState, type ReactNode } from 'react';
 import { ColumnsSheet } from './ColumnsSheet';
 import { DateOrderQuestion } from './DateOrderQuestion';
+import { EncodingQuestion } from './EncodingQuestion';
 import { FileNotices } from './FileNotices';
 import { MissingColumnsMessage } from './ImportMessages';
 import { RowReview } from './RowReview';
@@ -20,6 +21,15 @@ export function FilePreview({ taskImport, preview, onOpenSettings }: FilePreview
   const openColumnsSheet = (): void => setIsColumnsSheetOpen(true);
 
   function renderContent(): ReactNode {
+    // The encoding comes first, since headers and month names depend on it.
+    if (preview.encodingSamples) {
+      return (
+        <EncodingQuestion
+          samples={preview.encodingSamples}
+          onAnswer={(encoding) => taskImport.reloadFile({ encoding })}
+        />
+      );
+    }
     const missingFields = listMissingImportFields(preview.columns.map(({ field }) => field));
     if (missingFields.length > 0) {
       return (

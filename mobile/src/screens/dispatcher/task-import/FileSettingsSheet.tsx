@@ -1,7 +1,6 @@
 import {
   dateOrderSchema,
   importEncodingSchema,
-  type ImportEncoding,
   type ImportOptions,
   type ImportPreview,
 } from '@waypost/domain/task-import';
@@ -9,19 +8,8 @@ import { useState, type ReactNode } from 'react';
 import { Column, IconTile, ListRow, OptionRow, SectionHeader, Sheet } from '../../../components/ui';
 import { ColumnsSheet } from './ColumnsSheet';
 import { DATE_ORDER_LABELS } from './DateOrderQuestion';
+import { ENCODING_LABELS } from './EncodingQuestion';
 import type { TaskImport } from './use-task-import';
-
-const ENCODING_LABELS: Record<ImportEncoding, string> = {
-  'utf-8': 'Unicode (UTF-8)',
-  'windows-1252': 'Western European',
-  'windows-1250': 'Central European',
-  'windows-1251': 'Cyrillic',
-  'windows-1253': 'Greek',
-  'windows-1254': 'Turkish',
-  'windows-1257': 'Baltic',
-  'windows-1255': 'Hebrew',
-  'windows-1256': 'Arabic',
-};
 
 interface OptionGroupProps<Value> {
   title: string;
@@ -62,7 +50,7 @@ interface FileSettingsSheetProps {
 /** Offers only the settings that this file leaves open. */
 export function FileSettingsSheet({ taskImport, preview, onClose }: FileSettingsSheetProps): ReactNode {
   const [isColumnsSheetOpen, setIsColumnsSheetOpen] = useState(false);
-  const { dateOrder, encoding = preview.legacyEncoding } = taskImport.options;
+  const { dateOrder, encoding } = taskImport.options;
   const matchedCount = preview.columns.filter(({ field }) => field).length;
 
   function applyChanges(changes: ImportOptions): void {
@@ -96,7 +84,7 @@ export function FileSettingsSheet({ taskImport, preview, onClose }: FileSettings
           onSelect={(value) => applyChanges({ dateOrder: value })}
         />
       )}
-      {encoding !== null && (
+      {encoding && (
         <OptionGroup
           title="Alphabet"
           values={importEncodingSchema.options}

@@ -38,8 +38,9 @@ function groupRows(rows: ImportRow[]): TaskImport['rowsByFilter'] {
 }
 
 /** Questions come before geocoding, which is the slow step. */
-function hasOpenQuestion({ ambiguousDate, columns }: ImportPreview): boolean {
-  return ambiguousDate !== null || listMissingImportFields(columns.map(({ field }) => field)).length > 0;
+function hasOpenQuestion({ encodingSamples, ambiguousDate, columns }: ImportPreview): boolean {
+  const missingFields = listMissingImportFields(columns.map(({ field }) => field));
+  return encodingSamples !== null || ambiguousDate !== null || missingFields.length > 0;
 }
 
 /** Returns a function whose latest signal aborts when the component unmounts. */
