@@ -43,6 +43,7 @@ export const positionSchema = pointSchema.extend({
   battery: z.number().nullable(),
 });
 export type Position = z.infer<typeof positionSchema>;
+export type EmployeePoint = Pick<Position, 'userId' | 'lat' | 'lng'>;
 
 const trackPointSchema = pointSchema.extend({ at: timestampSchema });
 export type TrackPoint = z.infer<typeof trackPointSchema>;
@@ -112,14 +113,9 @@ export function isPositionSuggestible(fixAt: string | null, now: Date | string):
   return !isOlderThan(MAX_SUGGESTION_POSITION_AGE_MS, fixAt, now);
 }
 
-/** Nearest first, without the employees whose position is too old. */
-export function suggestAssignees(
-  positions: Position[],
-  site: Point,
-  now: Date | string,
-): AssigneeSuggestion[] {
+/** Nearest first. */
+export function suggestAssignees(positions: EmployeePoint[], site: Point): AssigneeSuggestion[] {
   return positions
-    .filter((position) => isPositionSuggestible(position.at, now))
     .map((position) => ({ userId: position.userId, distanceM: calculateDistanceM(position, site) }))
     .sort((first, second) => first.distanceM - second.distanceM);
 }

@@ -1,21 +1,16 @@
 import type { Position } from '@waypost/domain/tracking';
 import { queryRows, type CompanyScope } from '../database/database';
 
-const SELECT_POSITIONS = `
-  SELECT id AS "userId", last_lat AS lat, last_lng AS lng, last_fix_at AS at, last_battery AS battery
-  FROM users WHERE company_id = $1 AND last_fix_at IS NOT NULL`;
-
 /** The last positions of `userIds`, or of everyone on shift when that is null. */
 export function listPositions(
   { database, company }: CompanyScope,
   userIds: string[] | null,
 ): Promise<Position[]> {
-  return queryRows(database, `${SELECT_POSITIONS} AND coalesce(id = ANY($2), shift_on)`, [
-    company.id,
-    userIds,
-  ]);
-}
-
-export function listActiveEmployeePositions({ database, company }: CompanyScope): Promise<Position[]> {
-  return queryRows(database, `${SELECT_POSITIONS} AND role = 'employee' AND active`, [company.id]);
+  return queryRows(
+    database,
+    `SELECT id AS "userId", last_lat AS lat, last_lng AS lng, last_fix_at AS at, last_battery AS battery
+     FROM users
+     WHERE company_id = $1 AND last_fix_at IS NOT NULL AND coalesce(id = ANY($2), shift_on)`,
+    [company.id, userIds],
+  );
 }

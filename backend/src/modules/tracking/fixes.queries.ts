@@ -1,4 +1,4 @@
-import type { LocationFix } from '@waypost/domain/tracking';
+import type { EmployeePoint, LocationFix } from '@waypost/domain/tracking';
 import { queryRows, type CompanyScope, type Database } from '../../database/database';
 
 /**
@@ -67,6 +67,19 @@ export function listFixes(
     `SELECT at, lat, lng, accuracy_m AS "accuracyM", battery FROM location_fixes
      WHERE company_id = $1 AND user_id = $2 AND at BETWEEN $3 AND $4 ORDER BY at`,
     [company.id, userId, startTime, endTime],
+  );
+}
+
+/** The last position of each active employee, unless it is older than `earliestTime`. */
+export function listEmployeePoints(
+  { database, company }: CompanyScope,
+  earliestTime: string,
+): Promise<EmployeePoint[]> {
+  return queryRows(
+    database,
+    `SELECT id AS "userId", last_lat AS lat, last_lng AS lng FROM users
+     WHERE company_id = $1 AND role = 'employee' AND active AND last_fix_at >= $2`,
+    [company.id, earliestTime],
   );
 }
 

@@ -1,7 +1,9 @@
 import { idParamsSchema } from '@waypost/domain/primitives';
+import { addMilliseconds } from '@waypost/domain/time';
 import {
   fixBatchRequestSchema,
   fixBatchResponseSchema,
+  MAX_SUGGESTION_POSITION_AGE_MS,
   shiftChangeSchema,
   suggestAssignees,
   suggestionQuerySchema,
@@ -11,8 +13,8 @@ import {
 import { userResponseSchema } from '@waypost/domain/user';
 import { defineRoute, type Route } from '../../http/route';
 import { runIdempotently } from '../../middleware/idempotency';
-import { listActiveEmployeePositions } from '../../realtime/positions.queries';
 import { getUser } from '../users/users.service';
+import { listEmployeePoints } from './fixes.queries';
 import { recordFixes } from './fixes.service';
 import { changeShift } from './shifts.service';
 import { loadTaskTrack } from './tracks.service';
@@ -57,8 +59,8 @@ export const trackingRoutes: Route[] = [
     query: suggestionQuerySchema,
     response: suggestionsResponseSchema,
     async handle(context, { query }) {
-      const positions = await listActiveEmployeePositions(context);
-      return { suggestions: suggestAssignees(positions, query, context.now) };
+      const earliestTime = addMilliseconds(context.now, -MAX_SUGGESTION_POSITION_AGE_MS);
+      return { suggestions: suggestAssignees(await listEmployeePoints(context, earliestTime), query) };
     },
   }),
 ];
