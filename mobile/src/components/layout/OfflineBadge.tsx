@@ -7,7 +7,13 @@ import { darkColors, Icon, radii, Row, Text } from '../ui';
 export function OfflineBadge({ isCompact }: { isCompact?: boolean }): ReactNode {
   if (useIsOnline()) return null;
   return (
-    <Row accessible role="status" aria-label="Offline" gap="xs" style={styles.badge}>
+    <Row
+      accessible
+      role="status"
+      aria-label="Offline"
+      gap="xs"
+      style={[styles.badge, !isCompact && styles.labelled]}
+    >
       <Icon name="cloud-offline" size={15} color="onPrimary" />
       {!isCompact && (
         <Text variant="label" color="onPrimary">
@@ -21,9 +27,9 @@ export function OfflineBadge({ isCompact }: { isCompact?: boolean }): ReactNode 
 const styles = StyleSheet.create({
   // The header gradient is the same in both themes, and so is this badge.
   badge: {
-    paddingHorizontal: 9,
-    paddingVertical: 6,
+    padding: 6,
     borderRadius: radii.pill,
     backgroundColor: darkColors.warning,
   },
+  labelled: { paddingHorizontal: 9 },
 });

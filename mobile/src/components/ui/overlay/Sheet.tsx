@@ -65,11 +65,11 @@ export function Sheet({
           <Row gap="md" style={styles.header}>
             {leading}
             <Column flex gap="none">
-              <Text role="heading" variant="detailTitle" numberOfLines={2}>
+              <Text role="heading" variant="detailTitle" numberOfLines={3}>
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="secondary" numberOfLines={2}>
+                <Text variant="secondary" numberOfLines={3}>
                   {subtitle}
                 </Text>
               ) : null}

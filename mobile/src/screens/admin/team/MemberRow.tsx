@@ -33,16 +33,14 @@ export const MemberRow = memo(function MemberRow({ member, onSelect }: MemberRow
           <Text
             variant="cardTitle"
             color={member.active ? 'text' : 'secondaryText'}
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.name}
           >
             {name}
           </Text>
           <Chip {...appearance} />
         </Row>
-        <Text variant="secondary" numberOfLines={1}>
-          {summary}
-        </Text>
+        <Text variant="secondary">{summary}</Text>
       </Column>
     </TouchableCard>
   );

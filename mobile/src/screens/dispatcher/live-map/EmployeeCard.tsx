@@ -66,7 +66,7 @@ export function EmployeeCard({ employee, currentTask, now }: EmployeeCardProps):
         >
           <Row style={styles.currentTask}>
             <Column flex gap="none">
-              <Text variant="bodyStrong" numberOfLines={1}>
+              <Text variant="bodyStrong" numberOfLines={2}>
                 {currentTask.title}
               </Text>
               <Text variant="secondary">{describeProgress(employee, currentTask, formatter, now)}</Text>

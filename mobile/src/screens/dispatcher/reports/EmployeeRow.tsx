@@ -33,7 +33,7 @@ export function EmployeeRow({
         <Avatar name={employee.displayName} size={36} />
         <Column flex gap="none">
           <Row>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+            <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
               {employee.displayName}
             </Text>
             <Text variant="cardTitle" color={isMeasured ? 'text' : 'secondaryText'}>

@@ -78,7 +78,7 @@ export function RouteCard({
           <Avatar name={route.employeeName} size={34} />
         </View>
         <Column flex gap="none">
-          <Text variant="cardTitle" numberOfLines={1}>
+          <Text variant="cardTitle" numberOfLines={2}>
             {route.employeeName}
           </Text>
           <Text variant="secondary">{totals}</Text>
