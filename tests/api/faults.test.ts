@@ -21,7 +21,7 @@ const APPLICATION_NAME = 'fault-test-server';
 let deployment;
 let database;
 let team;
-/** Suffers the faults, and is replaced after each exit. */
+/** The target of the injected faults. It is replaced after each exit. */
 let server;
 /** Runs throughout, and serves `team`. */
 let stableServer;
@@ -51,31 +51,39 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-  await database.end();
+  await database?.end();
   await deployment.close();
 });
 
-test('two processes start at once on an empty database, and only one fills it', () => {
-  const logEntries = [...server.logLines, ...stableServer.logLines].map((line) => JSON.parse(line));
-  expect(logEntries.filter(({ level }) => level === 'error')).toEqual([]);
-  expect(logEntries.filter(({ localityCount }) => localityCount)).toHaveLength(1);
+describe('two processes that start at once on an empty database', () => {
+  function listLogLinesContaining(text: string) {
+    return [...server.logLines, ...stableServer.logLines].filter((line) => line.includes(text));
+  }
+
+  test('migrate without an error', () => {
+    expect(listLogLinesContaining('"level":"error"')).toEqual([]);
+  });
+
+  test('load the localities once', () => {
+    expect(listLogLinesContaining('"localityCount"')).toHaveLength(1);
+  });
 });
 
-test('cut database connections lose and double no write, without a restart', async () => {
+test('stores each write once when database connections are terminated', async () => {
   await expectNoLossDuring(async (workload) => {
-    for (let cutIndex = 0; cutIndex < 5; cutIndex++) {
-      const { rowCount } = await database.query(
-        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    for (let roundIndex = 0; roundIndex < 5; roundIndex++) {
+      const { rows } = await database.query(
+        `SELECT application_name, pg_terminate_backend(pid) FROM pg_stat_activity
          WHERE datname = current_database() AND application_name = ANY($1)`,
         [[APPLICATION_NAME, LISTENER_APPLICATION_NAME]],
       );
-      expect(rowCount).toBeGreaterThan(0);
+      expect(rows.map((row) => row.application_name)).toContain(APPLICATION_NAME);
       await workload.waitForProgress();
     }
   });
 });
 
-test('SIGKILL loses and doubles no write', async () => {
+test('stores each write once across a SIGKILL', async () => {
   await expectNoLossDuring(async () => {
     await server.stop('SIGKILL');
     server = await startServer();

@@ -1,4 +1,5 @@
 import { RATE_LIMIT_POLICIES } from '@waypost/backend/middleware/rate-limits';
+import { routes } from '@waypost/backend/routes';
 import { splitIntoChunks } from '@waypost/domain/collections';
 import { MAX_FIXES_PER_BATCH } from '@waypost/domain/limits';
 import { addMilliseconds, SECOND_MS } from '@waypost/domain/time';
@@ -32,7 +33,12 @@ test("does not limit the user's other routes", async ({ team }) => {
   expect((await team.dispatcher.api.get('/tasks')).status).toBe(200);
 });
 
-test('takes the 20,000 fixes of an offline day without a pause', async ({ server, team }) => {
+test("sets no route limit that an employee's offline backlog could reach", () => {
+  const employeeRoutes = routes.filter(({ access }) => ['session', 'member', 'employee'].includes(access));
+  expect(employeeRoutes.filter((route) => route.rateLimit)).toEqual([]);
+});
+
+test('accepts the 20,000 fixes of an offline day without a 429', async ({ server, team }) => {
   const shiftStart = getTimeMinutesAgo(server, 600);
   await requireSuccess(putShift(team.employee, true, shiftStart));
   const fixes = Array.from({ length: 20_000 }, (_, index) =>

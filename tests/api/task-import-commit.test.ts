@@ -12,13 +12,18 @@ import {
 } from '../support/test-imports';
 import { buildTypedSheet, buildWorkbook } from '../support/test-workbooks';
 
-test('creates an assigned task for a row with an assignee, and a draft otherwise', async ({ team }) => {
-  await importFile(team.dispatcher, buildImportCsv([{ Assignee: 'Maya' }, { From: '10:00' }]));
+test('creates an assigned task for a row with an assignee', async ({ team }) => {
+  await importFile(team.dispatcher, buildImportCsv([{ Assignee: 'Maya' }]));
   const { tasks } = await requireSuccess(team.dispatcher.api.get('/tasks'));
-  expect(tasks.toSorted((first, second) => first.number - second.number)).toMatchObject([
+  expect(tasks).toMatchObject([
     { status: 'assigned', assigneeId: team.employee.id, createdBy: team.dispatcher.id },
-    { status: 'draft', clientName: 'Café Müller' },
   ]);
+});
+
+test('creates a draft for a row without an assignee', async ({ team }) => {
+  await importFile(team.dispatcher, buildImportCsv([{}]));
+  const { tasks } = await requireSuccess(team.dispatcher.api.get('/tasks'));
+  expect(tasks).toMatchObject([{ status: 'draft', clientName: 'Café Müller' }]);
 });
 
 test.for(['WO-7', ''])(
