@@ -75,7 +75,8 @@ export class Connection {
     if (!this.hasReceivedFrame && nowMs - this.openedAtMs >= AUTH_TIMEOUT_MS) {
       this.closeWithError(new ApiError('session_invalid', `auth frame is due within ${AUTH_TIMEOUT_MS} ms`));
     }
-    if (nowMs - this.pingedAtMs < HEARTBEAT_INTERVAL_MS) return;
+    // A paused socket reads no pong, so a client that waits for an overloaded server would look half-open.
+    if (this.socket.isPaused || nowMs - this.pingedAtMs < HEARTBEAT_INTERVAL_MS) return;
     if (this.isAwaitingPong) {
       this.socket.terminate();
       return;

@@ -70,6 +70,7 @@ export function createFrameHandler(context: ServerContext, registry: SubscriberR
     if (frame?.type !== 'auth') throw new ApiError('session_invalid', 'First frame must be an auth frame');
 
     await authenticationSemaphore.runExclusive(async () => {
+      if (!connection.isOpen) return;
       const { accessChangeCount } = registry;
       await subscribeConnection(connection, frame.token);
       // An event that was delivered during the query missed this connection, and may have ended its access.
