@@ -64,7 +64,8 @@ export function PlanMap({ routes, unassignedTasks, focusKey, onSelectTask }: Pla
   const currentFit = { focusKey, isExpanded, focus: buildFocus(points, isExpanded) };
   const [fit, setFit] = useState(currentFit);
   if (fit.focusKey !== focusKey || fit.isExpanded !== isExpanded) setFit(currentFit);
-  const hasPins = routes.length <= 1 || points.length <= MAX_PIN_COUNT;
+  // On the collapsed map, the pins of several routes would cover each other.
+  const hasPins = routes.length <= 1 || (isExpanded && points.length <= MAX_PIN_COUNT);
 
   return (
     <View style={[styles.container, isExpanded && styles.expanded]}>
