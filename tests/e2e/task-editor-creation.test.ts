@@ -151,7 +151,7 @@ test.describe('with an old position at the site and a recent one 2 km away', () 
   test('lists the old position last', async ({ openEditor }) => {
     const page = await openEditor();
     await chooseExactAddress(page);
-    await expect(getRadio(page, 'open tasks')).toHaveText([/Maya Okafor.*2 km/, /Diego Ramos.*45 min ago/]);
+    await expect(getRadio(page, 'open tasks')).toHaveText([/Maya Okafor.*2\skm/, /Diego Ramos.*45 min ago/]);
   });
 
   test('"Suggest nearest" chooses the recent position', async ({ openEditor }) => {

@@ -31,7 +31,7 @@ test('shows an event of the timeline on the map', async ({ team, openApp }) => {
   const page = await openTask(openApp, team, await createTestTask(team, { status: 'in_progress' }));
   await getButton(page, 'Show on map: Checked in').click();
   await expect(getSheet(page).getByRole('img', { name: 'Checked in' })).toBeInViewport();
-  await expect(getText(getSheet(page), /80 m from the site/)).toBeVisible();
+  await expect(getText(getSheet(page), /80\sm from the site/)).toBeVisible();
 });
 
 test('assigns a draft', async ({ team, openApp }) => {

@@ -48,9 +48,9 @@ test('names the end date of a window that crosses midnight', () => {
 });
 
 test.each([
-  [80.4, '80 m'],
-  [999.6, '1 km'],
-  [1649, '1.6 km'],
+  [80.4, '80\u00a0m'],
+  [999.6, '1\u00a0km'],
+  [1649, '1.6\u00a0km'],
 ])('formats %d metres as %s', (distanceM, expected) => {
   expect(createFormatter().formatDistance(distanceM)).toBe(expected);
 });

@@ -116,9 +116,10 @@ export class Formatter {
     return this.numberFormat.format(value);
   }
 
+  /** A no-break space keeps the unit on the line of its number. */
   formatDistance(distanceM: number): string {
     const roundedM = Math.round(distanceM);
-    return roundedM < 1000 ? `${roundedM} m` : `${this.formatNumber(distanceM / 1000)} km`;
+    return roundedM < 1000 ? `${roundedM}\u00a0m` : `${this.formatNumber(distanceM / 1000)}\u00a0km`;
   }
 
   /** "New York time" */
