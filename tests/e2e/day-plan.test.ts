@@ -107,7 +107,6 @@ test('leaves a dropped task unassigned', async ({ team, openApp }) => {
   const { boilerTask } = await createOrderedTasks(team);
   const page = await openSetupForMaya(openApp, team);
   await planRoutes(page);
-  await getButton(page, 'Enlarge the map').click();
   await getButton(page, 'Pin 1 for Maya Okafor, Fix boiler').click();
   await getButton(page, /^Drop from the plan/).click();
   await applyPlan(page);
