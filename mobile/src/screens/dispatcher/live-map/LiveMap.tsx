@@ -38,7 +38,7 @@ function EmptyMapNotice(): ReactNode {
   const navigation = useNavigation();
   return (
     <MapNotice
-      icon="map-outline"
+      icon="map"
       title="Nothing on the map yet"
       message="Employees appear when they start a shift. Tap to create a task for today."
       onPress={() => navigation.navigate('TaskEditor', { mode: 'create' })}

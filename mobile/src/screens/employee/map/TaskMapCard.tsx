@@ -14,12 +14,6 @@ export function TaskMapCard({ tasks, position, onOpenTask }: TaskMapProps): Reac
 
   if (locationProblem) return <LocationBanner />;
   if (!currentTask)
-    return (
-      <MapNotice
-        icon="map-outline"
-        title="No places to visit"
-        message="New tasks will appear here as pins."
-      />
-    );
+    return <MapNotice icon="map" title="No places to visit" message="New tasks will appear here as pins." />;
   return <DestinationCard task={currentTask} position={position} onPress={() => onOpenTask(currentTask)} />;
 }
