@@ -102,7 +102,7 @@ test('the problems filter finds a bad row among thousands', async ({ team, openA
     team,
     buildImportCsv([...buildNumberedRows(4999), { Date: 'soon' }]),
   );
-  await getRadio(page, 'Problems 1').click();
+  await getRadio(page, 'Problems · 1').click();
   await expect(getText(page, /^Row 5001, Date: “soon” is not a date/)).toBeVisible();
 });
 

@@ -121,7 +121,7 @@ test('a save that fails offline keeps the input for the next attempt', async ({ 
   await getInput(page, 'Name').fill('Repair report');
   await updateDeviceSettings(page, { isOffline: true });
   await getButton(page, 'Save').click();
-  await getText(page, 'Not saved').waitFor();
+  await getText(page, /^Not saved/).waitFor();
 
   await updateDeviceSettings(page, { isOffline: false });
   await saveTemplate(page);

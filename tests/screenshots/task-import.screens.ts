@@ -36,7 +36,7 @@ test('task import: choosing a file', async ({ team, openApp }) => {
   await updateDeviceSettings(page, { isOffline: false });
 
   await chooseImportFile(page, Buffer.from('504b03041400', 'hex'));
-  await getText(page, 'This file can’t be imported').waitFor();
+  await getText(page, "This file can't be imported").waitFor();
   await captureScreen(page, 'import-refused');
 
   const preview = await interceptImportRequest(page, 'preview');

@@ -56,7 +56,7 @@ test('template with long text that fails to save', async ({ team, openApp }) => 
   await getText(page, LONG_TEXT_TEMPLATE.name).click();
   await updateDeviceSettings(page, { isOffline: true });
   await getButton(page, 'Save').click();
-  await getText(page, 'Not saved').waitFor();
+  await getText(page, /^Not saved/).waitFor();
   await captureScreen(page, 'template-editor-not-saved');
 
   await putTemplate(team.admin, template, { name: 'Visit notes' });

@@ -97,13 +97,23 @@ export class Formatter {
     return date === this.getDate(windowStart) ? time : `${this.formatDate(date, 'short')}, ${time}`;
   }
 
-  /** "10:00 – 11:00". A day period that both ends share is written once: "10:00 – 11:00 AM". */
-  formatWindow({ windowStart, windowEnd }: TimeWindow): string {
-    const startText = this.formatTime(windowStart);
-    const endText = this.formatTimeInWindow(windowEnd, windowStart);
+  /** The times are HH:mm. A day period that both share is written once: "10:00 – 11:00 AM". */
+  formatTimeRange(startTime: string, endTime: string): string {
+    const startText = this.formatTimeOfDay(startTime);
+    const endText = this.formatTimeOfDay(endTime);
     const dayPeriod = /\s\D+$/.exec(startText)?.[0] ?? '';
-    const isSamePeriod = this.getDate(windowStart) === this.getDate(windowEnd) && endText.endsWith(dayPeriod);
+    const isSamePeriod = startTime < endTime && endText.endsWith(dayPeriod);
     return `${isSamePeriod ? startText.replace(dayPeriod, '') : startText} – ${endText}`;
+  }
+
+  /** "10:00 – 11:00", or "22:00 – Jan 9, 02:00" across midnight. */
+  formatWindow({ windowStart, windowEnd }: TimeWindow): string {
+    if (this.getDate(windowStart) !== this.getDate(windowEnd))
+      return `${this.formatTime(windowStart)} – ${this.formatTimeInWindow(windowEnd, windowStart)}`;
+    return this.formatTimeRange(
+      getLocalTimeOfDay(windowStart, this.timezone),
+      getLocalTimeOfDay(windowEnd, this.timezone),
+    );
   }
 
   /** "Today, 10:00 – 11:00" */

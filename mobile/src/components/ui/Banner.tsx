@@ -22,7 +22,7 @@ export interface BannerProps {
 function BannerAction({ severity, actionLabel }: Pick<BannerProps, 'severity' | 'actionLabel'>): ReactNode {
   if (!actionLabel) return <Icon name="chevron-forward" size={18} color={severity} />;
   return (
-    <Text variant="secondaryStrong" color={severity}>
+    <Text variant="secondaryStrong" color="accent">
       {actionLabel}
     </Text>
   );
@@ -36,7 +36,7 @@ export function Banner({ severity, title, message, icon, onPress, actionLabel }:
       <Tint color={severity} />
       <Icon name={icon ?? SEVERITY_ICONS[severity]} size={18} color={severity} />
       <Column flex gap="xxs">
-        <Row align="flex-start">
+        <Row gap="md" align="flex-start">
           <Column flex>
             {title ? (
               <Text variant="secondaryStrong" color={severity} style={styles.text}>

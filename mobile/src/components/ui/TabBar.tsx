@@ -11,7 +11,7 @@ import { playHaptic } from './haptics';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles, useTheme } from './theme/theme';
-import { addOpacity, fonts, getTintColor, radii, spacing } from './theme/tokens';
+import { addOpacity, fonts, getTintColor, radii, sizes, spacing } from './theme/tokens';
 import { Touchable } from './Touchable';
 
 const TAB_BAR_HEIGHT = 68;
@@ -133,7 +133,14 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
   },
   tabs: { flex: 1, flexDirection: 'row', padding: 6, backgroundColor: addOpacity(colors.surface, 0.92) },
-  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 3, paddingHorizontal: spacing.xs },
+  tab: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    paddingHorizontal: spacing.xs,
+  },
   highlight: { borderRadius: radii.card, backgroundColor: getTintColor('accent') },
   label: { fontFamily: fonts.semibold },
   badge: { position: 'absolute', top: 2, left: '54%' },

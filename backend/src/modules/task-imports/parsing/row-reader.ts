@@ -40,7 +40,7 @@ export class RowReader {
   rejectExtraCells(): void {
     const { cells } = this.row;
     if (cells.length <= this.table.expectedCellCount) return;
-    const reason = 'is beyond the last named column. Check that the row’s values are under the right names.';
+    const reason = "is beyond the last named column. Check that the row's values are under the right names.";
     this.addError(`Column ${cells.length}`, cells.at(-1) ?? '', reason);
   }
 

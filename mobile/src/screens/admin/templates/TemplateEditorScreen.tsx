@@ -5,9 +5,9 @@ import { useController, useForm } from 'react-hook-form';
 import { describeFields } from '../../../components/forms/field-appearance';
 import { StackHeader } from '../../../components/layout/ScreenHeaders';
 import {
-  Banner,
   Button,
   ControlledTextField,
+  ErrorText,
   Row,
   Screen,
   ScrollContent,
@@ -64,9 +64,7 @@ export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>): 
       <ScrollContent
         footer={
           <>
-            {submission.errorMessage && (
-              <Banner severity="error" title="Not saved" message={submission.errorMessage} />
-            )}
+            <ErrorText message={submission.errorMessage && `Not saved. ${submission.errorMessage}`} />
             <Row>
               {hasFields && (
                 <Button

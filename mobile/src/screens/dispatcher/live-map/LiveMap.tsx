@@ -125,7 +125,7 @@ export function LiveMap({ data, now }: { data: LiveMapData; now: Date }): ReactN
             {items.length === 0 && !selectedId && <EmptyMapNotice />}
             {tasks.length >= MAX_MAP_TASK_COUNT && !selectedId && (
               <MapNotice
-                icon="layers-outline"
+                icon="layers"
                 title="Too many tasks to show"
                 message="The oldest ones are only on the Board."
               />

@@ -15,7 +15,7 @@ interface SeriesSummaryProps extends SeriesReferences {
 export function SeriesSummary({ series, assigneeName, warnings, now }: SeriesSummaryProps): ReactNode {
   const formatter = useFormatter();
   const nextDate = findNextOccurrence(series, formatter.getDate(now));
-  const times = `${formatter.formatTimeOfDay(series.startTime)} – ${formatter.formatTimeOfDay(series.endTime)}`;
+  const times = formatter.formatTimeRange(series.startTime, series.endTime);
   const color = nextDate ? 'accent' : 'secondaryText';
   return (
     <>

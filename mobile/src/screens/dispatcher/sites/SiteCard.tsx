@@ -25,8 +25,8 @@ export function SiteCard({ site, onPress }: { site: SiteSummary; onPress: () => 
           <Text variant="cardTitle" numberOfLines={2}>
             {site.clientName}
           </Text>
-          <IconLine icon="location-outline" text={site.address} numberOfLines={1} />
-          <IconLine icon="checkmark-done" text={visitSummary} numberOfLines={1} />
+          <IconLine icon="location-outline" text={site.address} numberOfLines={2} />
+          <IconLine icon="checkmark-done" text={visitSummary} />
         </Column>
         <Icon name="chevron-forward" />
       </Row>

@@ -13,7 +13,7 @@ import { formatList } from '../../../format/text';
 type ColumnField = ImportField | null;
 
 function getFieldLabel(field: ColumnField): string {
-  return field ? IMPORT_FIELD_LABELS[field] : 'Don’t import';
+  return field ? IMPORT_FIELD_LABELS[field] : "Don't import";
 }
 
 interface FieldSheetProps {

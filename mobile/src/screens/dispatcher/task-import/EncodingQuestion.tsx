@@ -24,7 +24,7 @@ export function EncodingQuestion({ samples, onAnswer }: EncodingQuestionProps): 
     <FileQuestion
       icon="language-outline"
       title="Which spelling is right?"
-      message="This file doesn’t name its alphabet. Your answer applies to every word in it."
+      message="This file doesn't name its alphabet. Your answer applies to every word in it."
       promptLabel="Choose a spelling"
       options={samples.map(({ encoding, text }) => ({
         value: encoding,

@@ -10,8 +10,8 @@ export function ExampleTable({
 }: PropsWithChildren<{ date: string; caption: string }>): ReactNode {
   const styles = useStyles();
   const columns = [
-    { name: 'Title', cells: ['Replace fan', 'Deliver filters'] },
-    { name: 'Address', cells: ['1420 P St', '1145 17th St'] },
+    { name: 'Title', cells: ['Fix fan', 'Test pump'] },
+    { name: 'Address', cells: ['14 Oak St', '8 Elm St'] },
     { name: 'Date', cells: [date, date] },
   ];
   return (

@@ -35,7 +35,7 @@ export function FileQuestion<Value extends string>({
       }
     >
       <Column align="center" justify="center" style={styles.question}>
-        <IconTile isRound name={icon} size={104} />
+        <IconTile isRound name={icon} size={72} />
         <Text role="heading" variant="detailTitle" align="center">
           {title}
         </Text>

@@ -26,7 +26,7 @@ export function ReadFailureMessage({ taskImport, error }: MessageProps & { error
     <Message
       icon={fileError ? 'document-outline' : 'cloud-offline-outline'}
       color={fileError ? 'error' : 'warning'}
-      title={fileError ? 'This file can’t be imported' : 'Couldn’t check the file'}
+      title={fileError ? "This file can't be imported" : "Couldn't check the file"}
       message={fileError ?? describeError(error)}
     >
       {!fileError && <Button icon="refresh" label="Retry" onPress={() => taskImport.reloadFile()} />}
@@ -50,7 +50,7 @@ export function MissingColumnsMessage({
       icon="grid-outline"
       color="warning"
       title="Which column is which?"
-      message={`Show Waypost where this file keeps each task’s ${labels}.`}
+      message={`Show Waypost where this file keeps each task's ${labels}.`}
     >
       <Button label="Match columns" onPress={onMatchColumns} />
       <Button variant="secondary" label="Choose another file" onPress={taskImport.chooseFile} />

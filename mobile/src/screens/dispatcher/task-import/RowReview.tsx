@@ -48,7 +48,7 @@ export function RowReview({
             key={filter}
             role="radio"
             aria-checked={filter === activeFilter}
-            label={`${label} ${rowsByFilter[filter].length}`}
+            label={`${label} · ${rowsByFilter[filter].length}`}
             icon={filter === 'problems' ? 'warning' : undefined}
             isSelected={filter === activeFilter}
             onPress={() => setSelectedFilter(filter)}

@@ -30,7 +30,7 @@ function ShiftTimes({ startedAt }: { startedAt: string }): ReactNode {
     <Row wrap justify="space-between" style={styles.row}>
       {figures.map(({ label, value }) => (
         <Column key={label} gap="none" accessible>
-          <Text variant="detailTitle">{value}</Text>
+          <Text variant="cardTitle">{value}</Text>
           <Text variant="secondary">{label}</Text>
         </Column>
       ))}
