@@ -5,6 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 import { describeFields } from '../../../components/forms/field-appearance';
 import { StackHeader } from '../../../components/layout/ScreenHeaders';
 import {
+  Banner,
   Button,
   ControlledTextField,
   ErrorText,

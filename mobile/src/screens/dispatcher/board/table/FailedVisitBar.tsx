@@ -16,7 +16,7 @@ export function FailedVisitBar({ taskTitle, layout, onPress }: FailedVisitBarPro
       <Touchable label={`Reschedule failed visit: ${taskTitle}`} onPress={onPress} style={styles.bar}>
         <Icon name="return-down-forward" size={16} color="warning" />
         <Text variant="secondaryStrong" color="warning" style={styles.message}>
-          Couldn't be completed
+          Couldn&apos;t be completed
         </Text>
         <Text variant="secondaryStrong" color="accent">
           Reschedule
