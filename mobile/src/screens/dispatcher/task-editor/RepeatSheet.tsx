@@ -9,8 +9,7 @@ import {
 import { SERIES_HORIZON_DAYS } from '@waypost/domain/series';
 import { addDays } from '@waypost/domain/time';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DateTimeField } from '../../../components/inputs/DateTimeField';
 import { Stepper } from '../../../components/inputs/Stepper';
 import {
