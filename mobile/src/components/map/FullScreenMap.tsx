@@ -5,6 +5,9 @@ import { OfflineBadge } from '../layout/OfflineBadge';
 import { Column, Row, Screen, sizes, spacing, useBottomInset } from '../ui';
 import { MapCanvas, type MapCanvasProps } from './MapCanvas';
 
+/** Two stacked buttons with their spacing. */
+const BUTTON_COLUMN_HEIGHT = spacing.md + 2 * sizes.touchTarget + spacing.sm;
+
 interface FullScreenMapProps extends Omit<MapCanvasProps, 'padding' | 'style' | 'isStatic'> {
   /** A FilterChipBar. */
   filters?: ReactNode;
@@ -19,7 +22,7 @@ export function FullScreenMap({ filters, buttons, cards, ...mapProps }: FullScre
   const insets = useSafeAreaInsets();
   const cardsBottom = useBottomInset() + spacing.md;
   const [cardsHeight, setCardsHeight] = useState<number | null>(null);
-  const padding = { top: insets.top + spacing.md + sizes.touchTarget, bottom: cardsHeight ?? 0 };
+  const padding = { top: insets.top + BUTTON_COLUMN_HEIGHT, bottom: cardsHeight ?? 0 };
 
   return (
     <Screen>

@@ -49,6 +49,12 @@ function RouteMarkers({ route, onSelectTask }: RouteMarkersProps): ReactNode {
   );
 }
 
+function StopDots({ route }: { route: DisplayRoute }): ReactNode {
+  return route.stops.map(({ task }) => (
+    <RouteDot key={task.id} label={`Stop for ${route.employeeName}`} point={task} color={route.color} />
+  ));
+}
+
 interface PlanMapProps {
   routes: DisplayRoute[];
   unassignedTasks: PlanTask[];
@@ -66,6 +72,7 @@ export function PlanMap({ routes, unassignedTasks, focusKey, onSelectTask }: Pla
   if (fit.focusKey !== focusKey || fit.isExpanded !== isExpanded) setFit(currentFit);
   // On the collapsed map, the pins of several routes would cover each other.
   const hasPins = routes.length <= 1 || (isExpanded && points.length <= MAX_PIN_COUNT);
+  const hasDots = !hasPins && points.length <= MAX_PIN_COUNT;
 
   return (
     <View style={[styles.container, isExpanded && styles.expanded]}>
@@ -78,6 +85,7 @@ export function PlanMap({ routes, unassignedTasks, focusKey, onSelectTask }: Pla
         {routes.map((route) => (
           <RouteLine key={route.userId} points={listRoutePoints(route)} color={route.color} />
         ))}
+        {hasDots && routes.map((route) => <StopDots key={route.userId} route={route} />)}
         {hasPins &&
           routes.map((route) => (
             <RouteMarkers key={route.userId} route={route} onSelectTask={onSelectTask} />
