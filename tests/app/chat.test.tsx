@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MESSAGE_PAGE_SIZE } from '@waypost/domain/chat';
 import { FakeNotificationService } from '@waypost/preview/fake-notification-service';
 import { SETTINGS_URL } from '@waypost/preview/fake-device-services';
@@ -45,8 +45,11 @@ test('does not request a failed older page again when the list reports its end',
   await openChatTab();
   await screen.findAllByText('Earlier message');
   await act(() => device.updateSettings({ isOffline: true }));
-  await fireEvent(screen.getByText('Call me'), 'endReached');
-  await screen.findByText("Couldn't load earlier messages");
+  // The event is ignored while the screen's request for the first page is still in flight.
+  await waitFor(async () => {
+    await fireEvent(screen.getByText('Call me'), 'endReached');
+    expect(screen.getByText("Couldn't load earlier messages")).toBeOnTheScreen();
+  });
 
   const request = jest.spyOn(services.httpClient, 'request');
   await fireEvent(screen.getByText('Call me'), 'endReached');
